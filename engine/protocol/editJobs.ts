@@ -1,0 +1,1 @@
+export type EditJobs = Record<never, never>;

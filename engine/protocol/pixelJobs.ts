@@ -1,0 +1,1 @@
+export type PixelJobs = Record<never, never>;
