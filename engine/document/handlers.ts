@@ -1,0 +1,38 @@
+import type { JobHandlers } from '../jobContext';
+import { encodeJpeg } from '../jpeg/encodeJpeg';
+import { getPageSize, getPageSizes, isDocumentSigned, withDocument } from '../pdfium/document';
+import { getRenderSize, renderPage } from '../pdfium/render';
+import type { DocumentJobs, RenderedPage } from '../protocol/documentJobs';
+import { getCachedDocument } from './documentCache';
+
+export const documentHandlers: JobHandlers<keyof DocumentJobs> = {
+  async inspectPdf({ input }, context) {
+    return withDocument(await context.readFile(input.uri), input.password, (document) => ({
+      pageSizes: getPageSizes(document),
+      isSigned: isDocumentSigned(document),
+      isEncrypted: document.isEncrypted,
+    }));
+  },
+
+  async renderPages({ input, pages, dpi, maxSidePx, quality }, context) {
+    const document = await getCachedDocument(input, context);
+    const renderedPages: RenderedPage[] = [];
+    for (const [index, { pageIndex, outputUri }] of pages.entries()) {
+      context.reportProgress({
+        stage: 'processing',
+        fraction: index / pages.length,
+        item: { unit: 'page', number: index + 1, count: pages.length },
+      });
+      await context.yieldControl();
+      const sizePx = getRenderSize(getPageSize(document, pageIndex), dpi, maxSidePx);
+      const jpeg = await encodeJpeg(renderPage(document, pageIndex, sizePx), { quality });
+      await context.writeFile(outputUri, jpeg);
+      renderedPages.push({ ...sizePx, sizeBytes: jpeg.length });
+    }
+    return renderedPages;
+  },
+
+  async compressPdf() {
+    throw new Error('compressPdf is not implemented');
+  },
+};

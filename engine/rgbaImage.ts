@@ -1,0 +1,12 @@
+import type { Size } from '@/domain/geometry';
+
+export const RGBA_CHANNEL_COUNT = 4;
+
+/** 8-bit RGBA pixels in row-major order, top row first, with no row padding. */
+export interface RgbaImage extends Size {
+  data: Uint8ClampedArray;
+}
+
+export function createRgbaImage({ width, height }: Size): RgbaImage {
+  return { width, height, data: new Uint8ClampedArray(width * height * RGBA_CHANNEL_COUNT) };
+}
