@@ -1,10 +1,11 @@
-import { ParseSpeeds, PDFDocument } from 'pdf-lib';
+import { ParseSpeeds, PDFDict, PDFDocument, PDFName } from 'pdf-lib';
 
 import { AppError } from '@/domain/errors';
 
 import { type PdfiumDocument, withDocument } from '../pdfium/document';
 import { getPdfium } from '../pdfium/runtime';
 import { saveDecrypted } from '../pdfium/save';
+import { findReachableObjects } from './objectGraph';
 
 /** Null if pdf-lib rejects the syntax, or reads a page count other than `pageCount`. */
 async function parsePdf(bytes: Uint8Array, pageCount: number): Promise<PDFDocument | null> {
@@ -21,6 +22,13 @@ async function parsePdf(bytes: Uint8Array, pageCount: number): Promise<PDFDocume
   }
 }
 
+/** pdf-lib does not decode a lower-case escape: it would write the name /A#e9 as /A#23e9. */
+function hasMisreadName(pdf: PDFDocument): boolean {
+  return [...findReachableObjects(pdf.context)]
+    .flatMap((object) => (object instanceof PDFDict ? object.keys() : [object]))
+    .some((object) => object instanceof PDFName && /#23[\da-f]{2}/i.test(object.asString()));
+}
+
 /** As `loadPdf`, for `bytes` that are already open in PDFium as `document`. */
 export async function loadOpenPdf(
   bytes: Uint8Array,
@@ -28,9 +36,10 @@ export async function loadOpenPdf(
 ): Promise<PDFDocument> {
   const { handle, isEncrypted, pageCount } = document;
   const isPlain = !isEncrypted && getPdfium().FPDF_DocumentHasValidCrossReferenceTable(handle);
-  const pdf =
-    (isPlain ? await parsePdf(bytes, pageCount) : null) ??
-    (await parsePdf(saveDecrypted(document), pageCount));
+  const plainPdf = isPlain ? await parsePdf(bytes, pageCount) : null;
+  if (plainPdf && !hasMisreadName(plainPdf)) return plainPdf;
+
+  const pdf = await parsePdf(saveDecrypted(document), pageCount);
   if (!pdf) throw new AppError('corruptFile', 'pdf-lib cannot parse the PDF');
   return pdf;
 }
