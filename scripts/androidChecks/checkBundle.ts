@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { PROJECT_DIRECTORY, runExpo } from './runCommand';
+
+const NON_APP_SOURCE_PATTERN = /^\/(dev|scripts|bench|e2e|__tests__|engine(?!\/protocol))\//;
+
+/** Builds the bundle and resources with the command that Gradle runs for a release. */
+export function checkBundle(outputDirectory: string): void {
+  const bundlePath = join(outputDirectory, 'index.android.bundle');
+  const sourceMapPath = `${bundlePath}.map`;
+  const resourceDirectory = join(outputDirectory, 'res');
+  runExpo(
+    [
+      'export:embed',
+      '--platform=android',
+      '--dev=false',
+      `--entry-file=${join(PROJECT_DIRECTORY, 'index.ts')}`,
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${resourceDirectory}`,
+    ],
+    PROJECT_DIRECTORY,
+  );
+
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sourcePaths = sources.map((source) => source.replace(PROJECT_DIRECTORY, ''));
+  assert.ok(sourcePaths.includes('/adapters/index.ts'), 'sources lacks /adapters/index.ts');
+  assert.deepEqual(
+    sourcePaths.filter((path) => NON_APP_SOURCE_PATTERN.test(path) || path.includes('expo-router')),
+    [],
+    'the bundle contains modules that are not app code',
+  );
+
+  const enginePage = readFileSync(join(resourceDirectory, 'raw/assets_engine.html'));
+  assert.ok(
+    enginePage.equals(readFileSync(join(PROJECT_DIRECTORY, 'assets/engine.html'))),
+    'raw/assets_engine.html differs from assets/engine.html',
+  );
+}

@@ -1,0 +1,22 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { checkBundle } from './androidChecks/checkBundle';
+import { checkManifests } from './androidChecks/checkManifests';
+
+async function checkAndroid() {
+  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'form-naap-android-'));
+  try {
+    await checkManifests(join(temporaryDirectory, 'project'));
+    console.log(
+      'Manifests: permissions, intent filters, queries and backup rules are as expected.',
+    );
+    checkBundle(join(temporaryDirectory, 'bundle'));
+    console.log('Release bundle: contains the engine page and no development code.');
+  } finally {
+    rmSync(temporaryDirectory, { recursive: true });
+  }
+}
+
+void checkAndroid();
