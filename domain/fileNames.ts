@@ -47,6 +47,13 @@ export function buildSizedFileName(sourceName: string, sizeBytes: number, mime: 
   return `${stem}_${Math.ceil(sizeBytes / BYTES_PER_KB)}KB.${EXTENSIONS[mime]}`;
 }
 
+/** Returns a stem such as Photo_2027-01-31, with the local date. */
+export function buildDatedStem(prefix: string, date = new Date()): string {
+  const month = String(date.getMonth() + 1).padStart(2, '0');
+  const day = String(date.getDate()).padStart(2, '0');
+  return `${prefix}_${date.getFullYear()}-${month}-${day}`;
+}
+
 /** Returns `name`, or the first of "name (2)", "name (3)" and so on that is not taken. */
 export async function getUniqueName(
   name: string,

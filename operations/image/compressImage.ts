@@ -1,0 +1,105 @@
+import { getTargetRange, type CompressGoal, type SizeLimit } from '@/domain/compressGoal';
+import { throwIfAborted } from '@/domain/errors';
+import type { ImageSource, ResultNotice } from '@/domain/files';
+import { stripJpegMetadata } from '@/domain/jpegEdits';
+import { isPlainJpeg, readJpegHeader } from '@/domain/jpegHeader';
+import {
+  capLimitAtInput,
+  getWorkingSize,
+  JPEG_LEVELS,
+  limitPixelCount,
+} from '@/domain/jpegSettings';
+import { scaleProgress } from '@/domain/progress';
+import { isInTargetRange } from '@/domain/sizeSearch';
+
+import type { OperationContext } from '../context';
+import { encodeJpeg, searchJpeg, writeJpeg, type JpegData, type JpegFile } from './encodeImage';
+import { withImage } from './withImage';
+
+/** Twice the largest limit. A larger input is always re-encoded, so it is not read into memory. */
+const MAX_REUSABLE_BYTES = 20 * 1024 * 1024;
+const DECODE_PROGRESS = 0.3;
+
+interface Original {
+  /** The input without its metadata, if it can be a result without conversion. */
+  jpeg?: JpegData;
+  dpi?: number;
+}
+
+/** Compresses with at most one decode. The result is an upright baseline JPEG with no location. */
+export async function compressImage(
+  source: ImageSource,
+  goal: CompressGoal,
+  context: OperationContext,
+): Promise<JpegFile> {
+  throwIfAborted(context.signal);
+  context.onProgress({ stage: 'reading', fraction: 0 });
+  const { jpeg: original, dpi } = await readOriginal(source, context);
+  const minBytes = goal.mode === 'target' ? getTargetRange(goal.limit).minBytes : 0;
+  const writeOriginal = (jpeg: JpegData) => {
+    const paddingBytes = Math.max(0, minBytes - jpeg.sizeBytes);
+    return writeResult({ ...jpeg, paddingBytes }, ['unchanged'], context);
+  };
+
+  if (original && goal.mode === 'target' && isReusable(source, original, goal.limit)) {
+    return writeOriginal(original);
+  }
+  const encoded = await encodeSource(source, goal, dpi, context);
+  if (original && original.sizeBytes >= minBytes && original.sizeBytes <= encoded.sizeBytes) {
+    return writeOriginal(original);
+  }
+  return writeResult(encoded, source.format === 'jpeg' ? [] : ['convertedToJpeg'], context);
+}
+
+async function readOriginal(source: ImageSource, context: OperationContext): Promise<Original> {
+  if (source.format !== 'jpeg' || source.sizeBytes > MAX_REUSABLE_BYTES) return {};
+  const input = await context.services.files.readBytes(source.uri);
+  const header = readJpegHeader(input);
+  if (!isPlainJpeg(header)) return { dpi: header.dpi };
+
+  const bytes = stripJpegMetadata(input);
+  const { width, height, dpi } = header;
+  return { jpeg: { bytes, sizeBytes: bytes.length, width, height }, dpi };
+}
+
+/** An input in range stays reusable when the loss of its metadata takes it below the minimum. */
+function isReusable(source: ImageSource, original: JpegData, limit: SizeLimit): boolean {
+  return isInTargetRange(source.sizeBytes, limit) || isInTargetRange(original.sizeBytes, limit);
+}
+
+function encodeSource(
+  source: ImageSource,
+  goal: CompressGoal,
+  sourceDpi: number | undefined,
+  context: OperationContext,
+): Promise<JpegData> {
+  const jpegBytes = source.format === 'jpeg' ? source.sizeBytes : undefined;
+  const { width, height } =
+    goal.mode === 'target'
+      ? getWorkingSize(source, goal.limit, jpegBytes)
+      : limitPixelCount(source, JPEG_LEVELS[goal.level].maxPixelCount);
+  // Square bounds hold even where the decoder applies an orientation that the header did not show.
+  const maxSidePx = Math.max(width, height);
+  const bounds = { width: maxSidePx, height: maxSidePx };
+  const encodeContext = {
+    ...context,
+    onProgress: scaleProgress(context.onProgress, DECODE_PROGRESS, 1),
+  };
+
+  return withImage(context.services.images.decode(source, bounds), (image) => {
+    // Some portals check the DPI of a scan. It means nothing on a reduced camera photo.
+    const dpi = image.width === source.width ? sourceDpi : undefined;
+    if (goal.mode === 'level') {
+      encodeContext.onProgress({ stage: 'compressing', fraction: 0 });
+      return encodeJpeg(image, { quality: JPEG_LEVELS[goal.level].quality, dpi }, encodeContext);
+    }
+    const limit = jpegBytes ? capLimitAtInput(goal.limit, image, jpegBytes) : goal.limit;
+    return searchJpeg(image, { limit, canScale: true, dpi }, encodeContext);
+  });
+}
+
+async function writeResult(jpeg: JpegData, notices: ResultNotice[], context: OperationContext) {
+  const file = await writeJpeg(jpeg, context);
+  context.onProgress({ stage: 'writing', fraction: 1 });
+  return { ...file, notices: [...notices, ...file.notices] };
+}
