@@ -5,6 +5,8 @@ export const ERROR_CODES = [
   'corruptFile',
   'missingFile',
   'unsupportedType',
+  'imageRequired',
+  'pdfRequired',
   'heicUnsupported',
   'inputTooLarge',
   'tooManyPages',

@@ -1,0 +1,26 @@
+import { Children } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { getFontStyle, type TextVariant } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+
+const MAX_FONT_SCALE = 1.6;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', centered, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  const fontStyle = getFontStyle(variant, Children.toArray(props.children).join(''));
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[fontStyle, { color: colors[color] }, centered && { textAlign: 'center' }, style]}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { getFontStyle } from '@/constants/typography';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** For a field whose card or placeholder already names it. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
+  error?: string;
+  hint?: string;
+  /** Inside the field. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Beside the field, above its error. */
+  sibling?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, isLabelHidden, error, hint, leading, trailing, sibling, style, ...inputProps } =
+    props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = getFontStyle('input', props.value || props.placeholder || '');
+  const message = error ?? hint;
+  return (
+    <Column gap="xs">
+      {!isLabelHidden && <Text variant="row">{label}</Text>}
+      <Row gap="sm">
+        <View style={[styles.field, isFocused && styles.focused, !!error && styles.invalid]}>
+          {leading && <View style={styles.leading}>{leading}</View>}
+          <TextInput
+            aria-label={label}
+            autoCorrect={false}
+            placeholderTextColor={colors.secondaryText}
+            cursorColor={colors.primary}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              props.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              props.onBlur?.(event);
+            }}
+            style={[styles.input, { fontFamily, fontSize }, style]}
+          />
+          {trailing}
+        </View>
+        {sibling}
+      </Row>
+      {message && (
+        <Text
+          variant="caption"
+          color={error ? 'error' : 'secondaryText'}
+          role={error ? 'alert' : undefined}
+        >
+          {message}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function PasswordField(props: TextFieldProps) {
+  const { t } = useTranslation();
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <TextField
+      {...props}
+      secureTextEntry={!isRevealed}
+      autoCapitalize="none"
+      autoComplete="off"
+      importantForAutofill="no"
+      trailing={
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.inset,
+    backgroundColor: colors.inset,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  leading: { paddingLeft: SPACING.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,20 @@
+export const limit = {
+  title: 'Must be under',
+  typeLimit: 'Or type a limit',
+  unit: 'Unit',
+  hasMinimum: 'The form also has a minimum',
+  hasMinimumHint: 'For rules like “50 KB to 300 KB”',
+  minimum: 'At least (KB)',
+  optional: 'Fit a size limit',
+  optionalHint: 'If the form allows only so many KB',
+  optionalPerFileHint: 'The limit applies to each file',
+  errors: {
+    empty: 'Type a size, like 50.',
+    notANumber: 'Type just one number, like 50 or 1.5.',
+    ambiguous: 'That can be read two ways. Use a dot for decimals, like 1.5, and no comma.',
+    tooSmall: 'The limit must be at least 5 KB.',
+    tooLarge: 'The most you can set is 10 MB.',
+    minimumTooSmall: 'The minimum must be at least 1 KB.',
+    notBelowMaximum: 'The minimum must be below the maximum.',
+  },
+};

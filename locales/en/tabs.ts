@@ -1,0 +1,6 @@
+export const tabs = {
+  home: 'Home',
+  pdfTools: 'Tools',
+  library: 'Library',
+  kits: 'Kits',
+};
