@@ -1,9 +1,6 @@
-import { getRandomBytes } from 'expo-crypto';
 import { v4 } from 'uuid';
 
-const UUID_BYTE_COUNT = 16;
-
-/** Hermes has no global `crypto`, so uuid takes its random bytes from expo-crypto. */
+/** Needs a global `crypto`, which the phone entry installs on Hermes. */
 export function createId(): string {
-  return v4({ random: getRandomBytes(UUID_BYTE_COUNT) });
+  return v4();
 }
