@@ -1,0 +1,24 @@
+import { changeLanguage } from 'i18next';
+import { useEffect } from 'react';
+
+import { removeAllSheets, SheetHost } from '@/components/ui/showSheet';
+import { showErrorSnackbar } from '@/components/ui/Snackbar';
+import { useServices } from '@/hooks/useServices';
+import { useSettingsStore } from '@/stores/settings';
+
+import { RootNavigator } from './RootNavigator';
+import { resumePendingTool } from './startApp';
+
+export function AppContent() {
+  const services = useServices();
+  const language = useSettingsStore((state) => state.settings.language);
+  useEffect(() => void changeLanguage(language), [language]);
+  // The JavaScript runtime, and so the sheet store, can outlive the Android activity.
+  useEffect(() => removeAllSheets, []);
+  return (
+    <>
+      <RootNavigator onReady={() => resumePendingTool(services).catch(showErrorSnackbar)} />
+      <SheetHost />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+
+import type { ResultFile, Source } from '@/domain/files';
+import { formatSize } from '@/domain/formatSize';
+
+type FileFacts = Pick<ResultFile, 'sizeBytes' | 'pageCount' | 'width' | 'height'>;
+
+export function getSourceFacts(source: Source): FileFacts {
+  return source.kind === 'pdf'
+    ? { sizeBytes: source.sizeBytes, pageCount: source.pageSizes.length }
+    : { ...source, pageCount: 1 };
+}
+
+/** "413 × 531" for an image, "3 pages" for a PDF. */
+export function describeContent(t: TFunction, { width, height, pageCount }: FileFacts): string {
+  return width && height ? `${width} × ${height}` : t('common.pageCount', { count: pageCount });
+}
+
+/** "48 KB · 3 pages". */
+export function describeFile(t: TFunction, facts: FileFacts): string {
+  return `${formatSize(facts.sizeBytes)} · ${describeContent(t, facts)}`;
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { ACCENTS } from '@/constants/theme';
+import { TOOLS } from '@/constants/tools';
+import { BYTES_PER_KB, type SizeLimit } from '@/domain/compressGoal';
+import type { ResultFile } from '@/domain/files';
+import { formatLimit } from '@/domain/formatSize';
+import { useAppNavigation, useToolRoute } from '@/hooks/useAppNavigation';
+
+interface OverLimitCardProps {
+  result: ResultFile;
+  /** The uncompressed input, which gives the next tool better pages to start from. */
+  original?: { uri: string; name: string };
+  limit: SizeLimit;
+  onChangeLimit(): void;
+}
+
+export function OverLimitCard({
+  result,
+  original = result,
+  limit,
+  onChangeLimit,
+}: OverLimitCardProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { kitSlot } = useToolRoute();
+  const fittingPageCount = Math.floor(
+    (result.pageCount * limit.maxKB * BYTES_PER_KB) / result.sizeBytes,
+  );
+  const params = { files: [{ uri: original.uri, name: original.name }], limit };
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="title">{t('result.over.title')}</Text>
+        <Text color="secondaryText">
+          {t('result.over.message', { maximum: formatLimit(limit.maxKB) })}
+        </Text>
+      </Column>
+      <Column>
+        {result.pageCount > 1 && (
+          <>
+            <ListRow
+              hasChevron
+              title={t('result.over.removePages')}
+              subtitle={
+                fittingPageCount > 0
+                  ? t('result.over.fittingPages', { count: fittingPageCount })
+                  : undefined
+              }
+              leading={<IconTile name="file-remove-outline" accent={TOOLS.organize.accent} />}
+              onPress={() => navigation.push('organize', { ...params, kitSlot })}
+            />
+            <ListRow
+              hasChevron
+              title={t('result.over.split')}
+              subtitle={t('result.over.splitHint')}
+              leading={<IconTile name={TOOLS.split.icon} accent={ACCENTS.violet} />}
+              onPress={() => navigation.push('split', params)}
+            />
+          </>
+        )}
+        <ListRow
+          hasChevron
+          title={t('result.over.changeLimit')}
+          subtitle={t('result.over.changeLimitHint')}
+          leading={<IconTile name="tune-variant" accent={ACCENTS.green} />}
+          onPress={onChangeLimit}
+        />
+      </Column>
+    </Card>
+  );
+}

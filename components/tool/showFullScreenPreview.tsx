@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PageViewer } from '@/components/files/PageViewer';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { showSheet } from '@/components/ui/showSheet';
+import { Text } from '@/components/ui/Text';
+import { OVERLAYS, SPACING } from '@/constants/theme';
+import type { ResultFile, Source } from '@/domain/files';
+
+interface PreviewOptions {
+  result: ResultFile;
+  /** An input with the same pages as `result`, to compare with. */
+  original?: Source;
+  pageIndex?: number;
+}
+
+function FullScreenPreview({
+  result,
+  original,
+  pageIndex,
+  onClose,
+}: PreviewOptions & { onClose(): void }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [showsOriginal, setShowsOriginal] = useState(false);
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView
+        style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Row style={styles.bar}>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            overlay="onGradient"
+            onPress={onClose}
+          />
+          {original ? (
+            <SegmentedControl
+              label={t('result.compare')}
+              choices={[
+                { value: true, label: t('result.before') },
+                { value: false, label: t('result.after') },
+              ]}
+              value={showsOriginal}
+              onChange={setShowsOriginal}
+              style={styles.fill}
+            />
+          ) : (
+            <Text
+              variant="row"
+              color="white"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.fill}
+            >
+              {result.name}
+            </Text>
+          )}
+        </Row>
+        <PageViewer
+          file={showsOriginal && original ? original : result}
+          pageCount={result.pageCount}
+          initialPageIndex={pageIndex}
+        />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+export function showFullScreenPreview(options: PreviewOptions): void {
+  void showSheet((close) => <FullScreenPreview {...options} onClose={() => close()} />);
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: OVERLAYS.viewer },
+  bar: { padding: SPACING.md },
+  fill: { flex: 1 },
+});

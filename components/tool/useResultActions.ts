@@ -1,0 +1,107 @@
+import { useRef, useState } from 'react';
+
+import { getRecordKind } from '@/components/files/pickLibraryFiles';
+import { promptFileName } from '@/components/files/promptFileName';
+import { showError } from '@/components/ui/showError';
+import type { ToolParams } from '@/constants/routes';
+import { getErrorCode } from '@/domain/errors';
+import type { ResultFile } from '@/domain/files';
+import type { FileRecord, ToolId } from '@/domain/records';
+import { useAppNavigation, useToolRoute } from '@/hooks/useAppNavigation';
+import { useJobDirectory } from '@/hooks/useJobDirectory';
+import { useProfiles } from '@/hooks/useProfiles';
+import { useServices } from '@/hooks/useServices';
+import { getRecordUri } from '@/operations/locations';
+import { getDownloadsDirectory, saveToDownloads, saveToLibrary } from '@/operations/saveResult';
+import { shareFiles, type ShareTarget } from '@/operations/shareFiles';
+
+import { chooseTool } from './chooseTool';
+
+export type ResultActions = ReturnType<typeof useResultActions>;
+
+/** Rename, Save, Share and "Use in a tool" for the results of one job. */
+export function useResultActions(jobResults: ResultFile[]) {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { toolId } = useToolRoute();
+  const { activeProfile } = useProfiles();
+  const jobDirectory = useJobDirectory();
+  // Each of these is keyed by result URI. A retry resumes after the last step that succeeded.
+  const [names, setNames] = useState<Record<string, string>>({});
+  const [records, setRecords] = useState<Record<string, FileRecord>>({});
+  const [downloadNames, setDownloadNames] = useState<Record<string, string>>({});
+  const [busyAction, setBusyAction] = useState<'save' | ShareTarget>();
+  const [isHandedOver, setIsHandedOver] = useState(false);
+  const isBusy = useRef(false);
+
+  const results = jobResults.map((result) => ({
+    ...result,
+    name: records[result.uri]?.name ?? names[result.uri] ?? result.name,
+  }));
+  const downloadsDirectory = getDownloadsDirectory(activeProfile);
+  const isInLibrary = (result: ResultFile) => result.uri in records;
+
+  async function runExclusively(action: 'save' | ShareTarget, work: () => Promise<void>) {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    setBusyAction(action);
+    try {
+      await work();
+    } catch (error) {
+      void showError(getErrorCode(error), services.system);
+    } finally {
+      isBusy.current = false;
+      setBusyAction(undefined);
+    }
+  }
+
+  async function saveResult(result: ResultFile) {
+    const { signal } = new AbortController();
+    const context = { services, jobDirectory, signal, onProgress: () => undefined };
+    const record =
+      records[result.uri] ??
+      (await saveToLibrary(result, { profile: activeProfile, sourceTool: toolId }, context));
+    setRecords((current) => ({ ...current, [result.uri]: record }));
+    const uri = getRecordUri(services.files, record);
+    const name = await saveToDownloads({ ...record, uri }, downloadsDirectory, services);
+    setDownloadNames((current) => ({ ...current, [result.uri]: name }));
+  }
+
+  function openTool(nextToolId: ToolId, params?: ToolParams) {
+    setIsHandedOver(true);
+    navigation.push(nextToolId, {
+      ...params,
+      files: results.map(({ uri, name }) => ({ uri, name })),
+    });
+  }
+
+  return {
+    results,
+    busyAction,
+    /** Below Downloads: the path of a single saved result, or the directory of several. */
+    downloadsPath:
+      results.length === 1
+        ? [...downloadsDirectory, downloadNames[results[0].uri]]
+        : downloadsDirectory,
+    isInLibrary,
+    isSaved: results.every((result) => result.uri in downloadNames),
+    /** Whether leaving would lose the only copy of a result. */
+    hasUnsavedWork: !isHandedOver && !results.every(isInLibrary),
+    async rename(result: ResultFile) {
+      const name = await promptFileName(result);
+      if (name) setNames((current) => ({ ...current, [result.uri]: name }));
+    },
+    save: () =>
+      runExclusively('save', async () => {
+        for (const result of results) {
+          if (!(result.uri in downloadNames)) await saveResult(result);
+        }
+      }),
+    share: (target: ShareTarget) =>
+      runExclusively(target, () => shareFiles(results, target, services)),
+    async openInAnotherTool() {
+      const nextToolId = await chooseTool(results.map(getRecordKind));
+      if (nextToolId) openTool(nextToolId);
+    },
+  };
+}

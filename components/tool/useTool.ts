@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { TOOLS } from '@/constants/tools';
+import type { PickedFile, Source } from '@/domain/files';
+import { useToolRoute } from '@/hooks/useAppNavigation';
+import { useJob, type Operation } from '@/hooks/useJob';
+import { useJobDirectory } from '@/hooks/useJobDirectory';
+import { useServices } from '@/hooks/useServices';
+
+import { importFiles } from './importFiles';
+import { pickFiles, type PickRequest } from './pickFiles';
+
+export type ToolController<Result> = ReturnType<typeof useTool<Result>>;
+
+interface ToolOptions {
+  /** False for a tool that has a step before its source. Route files are imported either way. */
+  picksOnOpen?: boolean;
+}
+
+/** The state that every tool shares: its job directory, its sources, their import, and its job. */
+export function useTool<Result>({ picksOnOpen = true }: ToolOptions = {}) {
+  const services = useServices();
+  const route = useToolRoute();
+  const { toolId, kitSlot } = route;
+  const { kinds, multiple } = TOOLS[toolId];
+  const jobDirectory = useJobDirectory();
+  const importJob = useJob<Source[]>(jobDirectory);
+  const job = useJob<Result>(jobDirectory);
+  const [sources, setSources] = useState<Source[]>([]);
+  const lastOperation = useRef<Operation<Result>>(undefined);
+  const isPicking = useRef(false);
+
+  /** Resolves to the sources that opened, without changing `sources`. */
+  async function importPicked(files: PickedFile[], existingCount = 0): Promise<Source[]> {
+    return (
+      (await importJob.run((context) => importFiles(files, { kinds, existingCount }, context))) ??
+      []
+    );
+  }
+
+  async function pick(request: Partial<PickRequest> = {}) {
+    if (isPicking.current) return undefined;
+    isPicking.current = true;
+    const result = await pickFiles({ kinds, multiple, ...request }, { toolId, kitSlot }, services);
+    isPicking.current = false;
+    return result;
+  }
+
+  /** Appends to the sources of a tool that takes several files, and replaces them otherwise. */
+  async function acceptFiles(files: PickedFile[]) {
+    const imported = await importPicked(files, multiple ? sources.length : 0);
+    if (imported.length === 0) return;
+    setSources((current) => (multiple ? [...current, ...imported] : imported));
+  }
+
+  async function pickSources(request?: Partial<PickRequest>) {
+    const result = await pick(request);
+    if (result) await acceptFiles(result.files);
+  }
+
+  const openInitialSources = useEffectEvent(() => {
+    if (route.files) void acceptFiles(route.files);
+    else if (picksOnOpen) void pickSources();
+  });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- starts I/O once, on mount
+  useEffect(() => openInitialSources(), []);
+
+  return {
+    route,
+    jobDirectory,
+    sources,
+    setSources,
+    importJob,
+    job,
+    pick,
+    importPicked,
+    pickSources,
+    run(operation: Operation<Result>) {
+      lastOperation.current = operation;
+      return job.run(operation);
+    },
+    retry() {
+      if (lastOperation.current) void job.run(lastOperation.current);
+    },
+  };
+}

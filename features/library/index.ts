@@ -1,0 +1,4 @@
+import type { StackScreens, TabScreens } from '@/constants/routes';
+
+export const libraryScreens: StackScreens = {};
+export const libraryTabs: TabScreens = {};

@@ -1,0 +1,4 @@
+import type { StackScreens, TabScreens } from '@/constants/routes';
+
+export const pdfToolsScreens: StackScreens = {};
+export const pdfToolsTabs: TabScreens = {};

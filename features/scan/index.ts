@@ -1,0 +1,3 @@
+import type { StackScreens } from '@/constants/routes';
+
+export const scanScreens: StackScreens = {};
