@@ -1,0 +1,30 @@
+import { pressBack } from './device/backButton';
+import { stageLaunchFiles } from './device/launchFiles';
+import { cacheOfflineAssets } from './device/offlineAssets';
+import { useOutbox } from './device/outbox';
+import { APP_DIRECTORY, DOWNLOADS_DIRECTORY, listFiles, removeFile } from './device/storage';
+import { setSwitches } from './device/switches';
+import { killEngine } from './standIns/EngineHost';
+import { sendShare } from './standIns/intake';
+
+/** What the dev panel can do, for Playwright to call as `window.preview`. */
+export const controls = {
+  setSwitches,
+  pressBack,
+  killEngine,
+  sendShare,
+  stageLaunchFiles,
+  cacheOfflineAssets,
+  removeFile,
+  listDownloads: () => listFiles(DOWNLOADS_DIRECTORY),
+  listPrivateFiles: () => listFiles(APP_DIRECTORY),
+  listSentItems: () => useOutbox.getState().items,
+};
+
+declare global {
+  interface Window {
+    preview: typeof controls;
+    /** Set by the e2e fixture, which caches the offline assets only for a spec that needs them. */
+    skipsOfflineAssets?: boolean;
+  }
+}

@@ -1,0 +1,24 @@
+import type { IncomingShare, IntakeService } from '@/services/sharing';
+
+import { takeLaunchFiles } from '../device/launchFiles';
+import { createTemporaryFiles } from '../device/temporaryFiles';
+
+const listeners = new Set<(share: IncomingShare) => void>();
+
+/** Shares `files` with the running app. */
+export async function sendShare(files: File[]): Promise<void> {
+  const share: IncomingShare = await createTemporaryFiles(files).then(
+    (pickedFiles) => ({ files: pickedFiles }),
+    (error: unknown) => ({ error }),
+  );
+  listeners.forEach((listener) => listener(share));
+}
+
+export const intake: IntakeService = {
+  subscribe(listener) {
+    listeners.add(listener);
+    const files = takeLaunchFiles('share');
+    if (files) queueMicrotask(() => listener({ files }));
+    return () => listeners.delete(listener);
+  },
+};

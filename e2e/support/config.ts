@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { PlaywrightTestConfig } from '@playwright/test';
+
+import { port } from '../../dev/scripts/address';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const PREVIEW_URL = `http://localhost:${port}`;
+
+export const VIEWPORTS = {
+  small: { width: 360, height: 640 },
+  large: { width: 390, height: 844 },
+} as const;
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_NAMES.flatMap((name) => directories.map((dir) => path.join(dir, name))).find(
+      existsSync,
+    );
+  if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+/** What the e2e specs and the UI benchmarks have in common. */
+export const baseConfig = {
+  outputDir: path.join(ROOT_DIRECTORY, 'build/test-results'),
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: VIEWPORTS.large,
+    hasTouch: true,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--use-fake-device-for-media-stream',
+        // Skia needs WebGL, which a machine without a GPU provides in software.
+        '--enable-unsafe-swiftshader',
+      ],
+    },
+  },
+} satisfies PlaywrightTestConfig;
