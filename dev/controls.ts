@@ -4,6 +4,7 @@ import { cacheOfflineAssets } from './device/offlineAssets';
 import { useOutbox } from './device/outbox';
 import { APP_DIRECTORY, DOWNLOADS_DIRECTORY, listFiles, removeFile } from './device/storage';
 import { setSwitches } from './device/switches';
+import { createSampleFile } from './samples';
 import { killEngine } from './standIns/EngineHost';
 import { sendShare } from './standIns/intake';
 
@@ -16,6 +17,7 @@ export const controls = {
   stageLaunchFiles,
   cacheOfflineAssets,
   removeFile,
+  createSampleFile,
   listDownloads: () => listFiles(DOWNLOADS_DIRECTORY),
   listPrivateFiles: () => listFiles(APP_DIRECTORY),
   listSentItems: () => useOutbox.getState().items,

@@ -4,7 +4,6 @@ import { Asset } from 'expo-asset';
 export const VENDOR_DIRECTORY = `${location.origin}/build`;
 
 export const ASSET_URLS = {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   engine: Asset.fromModule(require('@/assets/engine.html')).uri,
   ocrWorker: `${VENDOR_DIRECTORY}/worker.min.js`,
   ocrCore: `${VENDOR_DIRECTORY}/tesseract-core-simd-lstm.wasm.js`,

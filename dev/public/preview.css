@@ -97,6 +97,7 @@ textarea:focus {
     margin: auto auto 0;
     border: 0;
     border-radius: 28px 28px 0 0;
+    outline: none;
   }
   &::backdrop {
     background: #0008;

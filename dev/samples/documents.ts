@@ -90,7 +90,7 @@ export function createMarksheet(classNumber: number): Picture {
 
 function drawCardBase(context: Context): void {
   fillBackground(context, CARD_SIZE, '#eef7fb', '#cfe3f3');
-  fillPath(context, '#2b6cb0', 'M0 0h856v14H0zM0 478h856v62H0z');
+  fillPath(context, '#2b6cb0', 'M0 478h856v62H0z');
   drawText(context, 'SPECIMEN - NOT A REAL DOCUMENT', 428, 519, {
     size: 26,
     color: '#ffffff',

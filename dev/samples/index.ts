@@ -64,3 +64,9 @@ export const SAMPLES = [
 ] as const satisfies Sample[];
 
 export type SampleName = (typeof SAMPLES)[number]['name'];
+
+export async function createSampleFile(name: string): Promise<File> {
+  const sample = SAMPLES.find((candidate) => candidate.name === name);
+  if (!sample) throw new Error(`name ${name} is not a sample`);
+  return new File([await sample.createBlob()], name);
+}

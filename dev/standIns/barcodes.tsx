@@ -9,7 +9,6 @@ import type {
   BarcodeService,
 } from '@/services/recognition';
 
-import { openCameraStream } from '../device/camera';
 import { readBlob } from '../device/storage';
 import { getSwitches } from '../device/switches';
 import { readBarcodes } from '../device/zxing';
@@ -41,6 +40,11 @@ async function decodeBarcodes(image: Blob | ImageData): Promise<Barcode[]> {
       format: FORMATS[format] ?? FORMATS[symbology] ?? 'unknown',
       value: text,
     }));
+}
+
+async function openCameraStream(): Promise<MediaStream> {
+  if (getSwitches().isCameraUnavailable) throw new Error('isCameraUnavailable is on');
+  return navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
 }
 
 function captureFrame(video: HTMLVideoElement): ImageData {

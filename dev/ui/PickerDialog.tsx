@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { PDF_MIME, type SourceKind } from '@/domain/files';
 
-import { SAMPLES, type Sample } from '../samples';
+import { createSampleFile, SAMPLES, type Sample } from '../samples';
 import { renderPicture, type Picture } from '../samples/drawing';
 import { showDialog } from './showDialog';
 
@@ -31,8 +31,7 @@ function Picker({ kinds, multiple, onChoose }: PickerOptions & { onChoose(files:
 
   async function chooseSamples(samples: Sample[]) {
     setIsCreating(true);
-    const files = samples.map(async ({ name, createBlob }) => new File([await createBlob()], name));
-    onChoose(await Promise.all(files));
+    onChoose(await Promise.all(samples.map(({ name }) => createSampleFile(name))));
   }
 
   function pressSample(sample: Sample) {

@@ -42,5 +42,6 @@ export function showDialog<Result>({ title, closeLabel, renderBody }: DialogOpti
       ),
     );
     dialog.showModal();
+    dialog.focus();
   });
 }

@@ -7,6 +7,7 @@ import type { LaunchKind } from '../../dev/device/launchFiles';
 import type { SentItem } from '../../dev/device/outbox';
 import type { Switches } from '../../dev/device/switches';
 import type { SampleName } from '../../dev/samples';
+import { drawCameraScene, installCamera } from './camera';
 import { ROOT_DIRECTORY } from './config';
 
 export interface InputFile {
@@ -52,6 +53,7 @@ export class Phone {
       window.skipsOfflineAssets = true;
       sessionStorage['preview.switches'] ??= JSON.stringify(initialSwitches);
     }, switches);
+    await this.page.addInitScript(installCamera);
     await this.page.goto('/');
     await this.waitUntilStarted();
   }
@@ -79,6 +81,20 @@ export class Phone {
   async blockNetwork(): Promise<void> {
     await this.page.evaluate(() => window.preview.cacheOfflineAssets());
     await this.page.context().setOffline(true);
+  }
+
+  /** One of the preview's samples, as an input for any other method. */
+  async createSample(name: SampleName): Promise<InputFile> {
+    const bytes = await this.page.evaluate(async (sampleName) => {
+      const file = await window.preview.createSampleFile(sampleName);
+      return new Uint8Array(await file.arrayBuffer());
+    }, name);
+    return { name, bytes };
+  }
+
+  /** Puts `image` in front of the live camera, before or after the app opens it. */
+  async pointCameraAt(image: InputFile): Promise<void> {
+    await this.page.evaluate(drawCameraScene, new Uint8Array(image.bytes));
   }
 
   /** Call after the tap that opens a picker. A string is a path on disk, needed above 50 MB. */

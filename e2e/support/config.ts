@@ -16,12 +16,11 @@ export const VIEWPORTS = {
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_NAMES.flatMap((name) => directories.map((dir) => path.join(dir, name))).find(
-      existsSync,
-    );
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
   return executablePath;
 }
@@ -39,11 +38,10 @@ export const baseConfig = {
     hasTouch: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+    permissions: ['clipboard-read', 'clipboard-write'],
     launchOptions: {
       executablePath: findChromium(),
       args: [
-        '--use-fake-device-for-media-stream',
         // Skia needs WebGL, which a machine without a GPU provides in software.
         '--enable-unsafe-swiftshader',
       ],

@@ -4,6 +4,8 @@ import { VIEWPORTS } from './config';
 import { Phone } from './Phone';
 
 export { expect, VIEWPORTS };
+export { throttleCpu } from './throttleCpu';
+export { dragTouch, pinchTouch } from './touch';
 export type { InputFile, OutputFile, Phone } from './Phone';
 
 const LANGUAGES = ['en', 'hi'] as const;
