@@ -57,9 +57,10 @@ textarea:focus {
   .phone {
     flex: none;
     width: 390px;
-    height: min(844px, 100% - 44px);
-    border: 10px solid #0b0c0f;
-    border-radius: 38px;
+    height: min(844px, 100% - 64px);
+    border: solid #0b0c0f;
+    border-width: 22px 10px;
+    border-radius: 32px;
     box-shadow:
       0 0 0 2px #4b5058,
       0 24px 60px #0005;

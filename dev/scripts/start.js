@@ -10,6 +10,6 @@ Promise.withResolvers ??= () => {
   return resolvers;
 };
 
-console.log(`Form Naap preview: http://localhost:${port} (the first load takes about a minute)`);
+console.log('Open the URL below in Chromium. The first load takes about a minute.');
 process.argv.splice(2, 0, 'start', '--localhost', '--port', String(port));
 require('expo/bin/cli');
