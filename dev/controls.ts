@@ -1,8 +1,16 @@
+import { joinUri } from '@/services/files';
+
 import { pressBack } from './device/backButton';
 import { stageLaunchFiles } from './device/launchFiles';
 import { cacheOfflineAssets } from './device/offlineAssets';
 import { useOutbox } from './device/outbox';
-import { APP_DIRECTORY, DOWNLOADS_DIRECTORY, listFiles, removeFile } from './device/storage';
+import {
+  APP_DIRECTORY,
+  DOWNLOADS_DIRECTORY,
+  listFiles,
+  removeFile,
+  writeBlob,
+} from './device/storage';
 import { setSwitches } from './device/switches';
 import { createSampleFile } from './samples';
 import { killEngine } from './standIns/EngineHost';
@@ -20,6 +28,8 @@ export const controls = {
   createSampleFile,
   listDownloads: () => listFiles(DOWNLOADS_DIRECTORY),
   listPrivateFiles: () => listFiles(APP_DIRECTORY),
+  writePrivateFile: (path: string, bytes: BlobPart) =>
+    writeBlob(joinUri(APP_DIRECTORY, ...path.split('/')), new Blob([bytes])),
   listSentItems: () => useOutbox.getState().items,
 };
 

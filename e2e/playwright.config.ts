@@ -7,7 +7,7 @@ export default defineConfig(baseConfig, {
   workers: process.env.CI ? 2 : 1,
   globalSetup: './support/buildBundle.ts',
   webServer: {
-    command: 'npm start --workspace dev',
+    command: 'npm start --workspace form-naap-preview',
     cwd: ROOT_DIRECTORY,
     url: PREVIEW_URL,
     reuseExistingServer: true,

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { AdMode } from '../ads/createFakeAdService';
 
-export const SWITCHES_STORAGE_KEY = 'preview.switches';
+const SWITCHES_STORAGE_KEY = 'preview.switches';
 
 export interface Switches {
   /** `none` passes no AdService, as the release does. Changing to or from it needs a restart. */

@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { expect, type Locator, type Page, type TestInfo } from '@playwright/test';
 
+import { DEFAULT_PROFILE_ID, type Settings } from '@/domain/records';
+
 import type {} from '../../dev/controls';
 import type { LaunchKind } from '../../dev/device/launchFiles';
 import type { SentItem } from '../../dev/device/outbox';
@@ -9,6 +11,8 @@ import type { Switches } from '../../dev/device/switches';
 import type { SampleName } from '../../dev/samples';
 import { drawCameraScene, installCamera } from './camera';
 import { ROOT_DIRECTORY } from './config';
+import { seedStorage } from './seedStorage';
+import { getVariantName, type Variant } from './variants';
 
 export interface InputFile {
   name: string;
@@ -26,6 +30,13 @@ export interface Sent extends Omit<SentItem, 'files'> {
   files: (OutputFile & { mime: string })[];
 }
 
+interface OpenOptions {
+  switches?: Partial<Switches>;
+  /** Stored records by their AsyncStorage key. */
+  records?: Record<string, unknown>;
+  isFirstRun?: boolean;
+}
+
 /** A status bar and a gesture bar, in dp. */
 const SAFE_AREA_INSETS = { top: 24, bottom: 16 };
 const STARTUP_TIMEOUT_MS = 90_000;
@@ -39,20 +50,24 @@ export class Phone {
   constructor(
     private readonly page: Page,
     private readonly testInfo: TestInfo,
-    private readonly variantName: string,
+    private readonly variant: Variant,
   ) {
     this.systemDialog = page.locator('dialog.system[open]');
   }
 
-  /** Starts the app with empty storage. */
-  async openApp({ switches = {} }: { switches?: Partial<Switches> } = {}): Promise<void> {
+  /** Starts the app, as a new installation that has passed its first-run screen. */
+  async openApp({ switches = {}, records = {}, isFirstRun = false }: OpenOptions = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    await this.page.addInitScript((initialSwitches) => {
-      if (window !== top) return;
-      window.skipsOfflineAssets = true;
-      sessionStorage['preview.switches'] ??= JSON.stringify(initialSwitches);
-    }, switches);
+    const settings: Settings = {
+      language: this.variant.language,
+      theme: 'system',
+      activeProfileId: DEFAULT_PROFILE_ID,
+    };
+    await this.page.addInitScript(seedStorage, {
+      switches,
+      records: isFirstRun ? records : { settings, ...records },
+    });
     await this.page.addInitScript(installCamera);
     await this.page.goto('/');
     await this.waitUntilStarted();
@@ -189,6 +204,14 @@ export class Phone {
     return Buffer.from(bytes);
   }
 
+  /** Writes a file without the app's knowledge. `filePath` starts with `cache/` or `files/`. */
+  async writePrivateFile(filePath: string, bytes: Uint8Array): Promise<void> {
+    await this.page.evaluate(
+      (file) => window.preview.writePrivateFile(file.name, file.bytes),
+      toSerializable({ name: filePath, bytes }),
+    );
+  }
+
   /** Removes a file without the app's knowledge. */
   async removeFile(uri: string): Promise<void> {
     await this.page.evaluate((fileUri) => window.preview.removeFile(fileUri), uri);
@@ -201,7 +224,7 @@ export class Phone {
   /** Writes build/screenshots/<spec>/<name>.<variant>.png. */
   async captureScreen(name: string): Promise<void> {
     const [specName] = path.basename(this.testInfo.file).split('.');
-    const fileName = `${name}.${this.variantName}.png`;
+    const fileName = `${name}.${getVariantName(this.variant)}.png`;
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     await this.page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'build/screenshots', specName, fileName),

@@ -1,19 +1,19 @@
 import { test as base, expect } from '@playwright/test';
 
-import { VIEWPORTS } from './config';
-import { Phone } from './Phone';
+import type { Language } from '@/domain/records';
 
-export { expect, VIEWPORTS };
+import { Phone } from './Phone';
+import { getVariantName, VARIANTS } from './variants';
+
+export { expect };
+export { VIEWPORTS } from './config';
+export type { InputFile, OutputFile, Phone } from './Phone';
 export { throttleCpu } from './throttleCpu';
 export { dragTouch, pinchTouch } from './touch';
-export type { InputFile, OutputFile, Phone } from './Phone';
-
-const LANGUAGES = ['en', 'hi'] as const;
-const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 interface Fixtures {
   /** The phone's language. Set it, like `colorScheme` and `viewport`, with `test.use`. */
-  language: (typeof LANGUAGES)[number];
+  language: Language;
   phone: Phone;
 }
 
@@ -23,21 +23,17 @@ export const test = base.extend<Fixtures>({
   phone: async ({ page, language, colorScheme, viewport }, provide, testInfo) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-    await provide(new Phone(page, testInfo, `${viewport?.width}-${colorScheme}-${language}`));
+    await provide(new Phone(page, testInfo, { viewport, colorScheme, language }));
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   },
 });
 
 /** Declares the tests once for each phone size, colour scheme and language. */
 export function describeEachVariant(declareTests: () => void): void {
-  for (const viewport of Object.values(VIEWPORTS)) {
-    for (const colorScheme of COLOR_SCHEMES) {
-      for (const language of LANGUAGES) {
-        test.describe(`${viewport.width}-${colorScheme}-${language}`, () => {
-          test.use({ viewport, colorScheme, language });
-          declareTests();
-        });
-      }
-    }
+  for (const variant of VARIANTS) {
+    test.describe(getVariantName(variant), () => {
+      test.use(variant);
+      declareTests();
+    });
   }
 }
