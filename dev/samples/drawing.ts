@@ -97,7 +97,7 @@ export function drawText(
   style: TextStyle,
 ): void {
   const { size, color = '#1c1c22', isBold = false, align = 'left' } = style;
-  context.font = `${isBold ? 700 : 400} ${size}px Arial, NotoSansDevanagari_400Regular, sans-serif`;
+  context.font = `${isBold ? 700 : 400} ${size}px Arial, devanagari500, sans-serif`;
   context.fillStyle = color;
   context.textAlign = align;
   context.fillText(text, x, y);

@@ -232,9 +232,8 @@ export class Phone {
   }
 
   private async waitUntilStarted(): Promise<void> {
-    await this.page.waitForFunction(() => 'preview' in window, undefined, {
-      timeout: STARTUP_TIMEOUT_MS,
-    });
+    // The app draws no text until its fonts and records have loaded.
+    await expect(this.page.locator('#root')).toContainText(/\S/, { timeout: STARTUP_TIMEOUT_MS });
   }
 }
 

@@ -1,4 +1,7 @@
+import '@/locales';
+
 import { test as base, expect } from '@playwright/test';
+import i18next, { type TFunction } from 'i18next';
 
 import type { Language } from '@/domain/records';
 
@@ -14,12 +17,15 @@ export { dragTouch, pinchTouch } from './touch';
 interface Fixtures {
   /** The phone's language. Set it, like `colorScheme` and `viewport`, with `test.use`. */
   language: Language;
+  /** Translates a key of locales/ into `language`. */
+  t: TFunction;
   phone: Phone;
 }
 
 export const test = base.extend<Fixtures>({
   language: ['en', { option: true }],
   locale: ({ language }, provide) => provide(`${language}-IN`),
+  t: ({ language }, provide) => provide(i18next.getFixedT(language)),
   phone: async ({ page, language, colorScheme, viewport }, provide, testInfo) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
