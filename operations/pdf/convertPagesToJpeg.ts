@@ -1,0 +1,106 @@
+import type { SizeLimit } from '@/domain/compressGoal';
+import { buildFileName, splitFileName } from '@/domain/fileNames';
+import { JPEG_MIME, type ImageSource, type PdfSource, type ResultFile } from '@/domain/files';
+import type { Rotation } from '@/domain/geometry';
+import type { SourcePage } from '@/domain/sourcePages';
+
+import { createJobUri, type OperationContext } from '../context';
+import { compressImage } from '../image/compressImage';
+import { encodeImageAtQuality, encodeImageToLimit, type JpegFile } from '../image/encodeImage';
+import { withImage } from '../image/withImage';
+import { startItem } from './itemContext';
+import {
+  MAX_PAGE_IMAGE_BYTES,
+  MAX_PAGE_SIDE_PX,
+  PAGE_BOUNDS_PX,
+  PAGE_QUALITY,
+  prepareImage,
+} from './prepareImage';
+import { getPdfInput, listLossNotices } from './results';
+
+const RENDER_DPI = 200;
+
+export interface JpegPageOptions {
+  /** For each JPG. */
+  limit?: SizeLimit;
+  /** Names the files by their position: Scan_1.jpg. Without it, by their source: Marks_p3.jpg. */
+  name?: string;
+}
+
+/** Writes one JPG for each page, with one page decoded at a time. */
+export async function convertPagesToJpeg(
+  pages: SourcePage[],
+  { limit, name }: JpegPageOptions,
+  context: OperationContext,
+): Promise<ResultFile[]> {
+  const results: ResultFile[] = [];
+  for (const [index, page] of pages.entries()) {
+    const { source, pageIndex, rotation } = page;
+    const pageContext = startItem(context, {
+      unit: 'page',
+      number: index + 1,
+      count: pages.length,
+    });
+    const image = source.kind === 'pdf' ? await renderPage(source, pageIndex, context) : source;
+    try {
+      const file = await exportImage(image, rotation, limit, pageContext);
+      const stem = name ? getNumberedStem(name, index, pages.length) : getSourceStem(page);
+      const paddingNotices = file.notices.filter((notice) => notice === 'padded');
+      const notices = [...listLossNotices([source]), ...paddingNotices];
+      results.push({ ...file, name: buildFileName(stem, JPEG_MIME), notices });
+    } finally {
+      if (image !== source) await context.services.files.remove(image.uri);
+    }
+  }
+  return results;
+}
+
+function getNumberedStem(name: string, index: number, count: number): string {
+  return count === 1 ? name : `${splitFileName(name).stem}_${index + 1}`;
+}
+
+function getSourceStem({ source, pageIndex }: SourcePage): string {
+  const { stem } = splitFileName(source.name);
+  return source.kind === 'pdf' && source.pageSizes.length > 1 ? `${stem}_p${pageIndex + 1}` : stem;
+}
+
+async function renderPage(
+  source: PdfSource,
+  pageIndex: number,
+  context: OperationContext,
+): Promise<ImageSource> {
+  const uri = createJobUri(context, 'jpg');
+  const [renderedPage] = await context.services.engine.run(
+    'renderPages',
+    {
+      input: getPdfInput(source),
+      pages: [{ pageIndex, outputUri: uri }],
+      dpi: RENDER_DPI,
+      maxSidePx: MAX_PAGE_SIDE_PX,
+      quality: PAGE_QUALITY,
+    },
+    { signal: context.signal },
+  );
+  return { ...renderedPage, kind: 'image', format: 'jpeg', id: source.id, name: source.name, uri };
+}
+
+function exportImage(
+  source: ImageSource,
+  rotation: Rotation,
+  limit: SizeLimit | undefined,
+  context: OperationContext,
+): Promise<JpegFile> {
+  if (rotation === 0) {
+    const bounds = { maxBytes: MAX_PAGE_IMAGE_BYTES, maxUnchangedSidePx: Infinity };
+    return limit
+      ? compressImage(source, { mode: 'target', limit }, context)
+      : prepareImage(source, bounds, context);
+  }
+  const decodedImage = context.services.images.decode(source, PAGE_BOUNDS_PX);
+  const rotatedImage = withImage(decodedImage, (image) => image.transform({ rotation }));
+  return withImage(rotatedImage, (image) =>
+    limit
+      ? encodeImageToLimit(image, { limit, canScale: true }, context)
+      : encodeImageAtQuality(image, { quality: PAGE_QUALITY }, context),
+  );
+}

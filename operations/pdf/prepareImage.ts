@@ -1,0 +1,50 @@
+import { BYTES_PER_KB } from '@/domain/compressGoal';
+import type { ImageSource } from '@/domain/files';
+import { stripJpegMetadata } from '@/domain/jpegEdits';
+import { isPlainJpeg, readJpegHeader } from '@/domain/jpegHeader';
+
+import type { OperationContext } from '../context';
+import { encodeImageToLimit, encodeJpeg, writeJpeg, type JpegFile } from '../image/encodeImage';
+import { withImage } from '../image/withImage';
+
+/** The long side of A4 at 300 DPI. */
+export const MAX_PAGE_SIDE_PX = 3508;
+export const PAGE_BOUNDS_PX = { width: MAX_PAGE_SIDE_PX, height: MAX_PAGE_SIDE_PX };
+export const PAGE_QUALITY = 88;
+
+/** The most that one page's image may take, and so the most that is read into memory. */
+export const MAX_PAGE_IMAGE_BYTES = 10 * 1024 * 1024;
+
+export interface ImageBounds {
+  maxBytes: number;
+  /** A JPEG with a longer side is re-encoded. */
+  maxUnchangedSidePx: number;
+}
+
+/**
+ * Writes `source` as an upright RGB or greyscale JPEG without transparency or metadata. A JPEG that
+ * is already upright and within `bounds` keeps its pixels.
+ */
+export async function prepareImage(
+  source: ImageSource,
+  { maxBytes, maxUnchangedSidePx }: ImageBounds,
+  context: OperationContext,
+): Promise<JpegFile> {
+  const { width, height } = source;
+  const isWithinBounds =
+    source.sizeBytes <= maxBytes && Math.max(width, height) <= maxUnchangedSidePx;
+  if (source.format === 'jpeg' && isWithinBounds) {
+    const original = await context.services.files.readBytes(source.uri);
+    if (isPlainJpeg(readJpegHeader(original))) {
+      const bytes = stripJpegMetadata(original);
+      return writeJpeg({ bytes, sizeBytes: bytes.length, width, height }, context);
+    }
+  }
+
+  return withImage(context.services.images.decode(source, PAGE_BOUNDS_PX), async (image) => {
+    const jpeg = await encodeJpeg(image, { quality: PAGE_QUALITY }, context);
+    if (jpeg.sizeBytes <= maxBytes) return writeJpeg(jpeg, context);
+    const limit = { maxKB: maxBytes / BYTES_PER_KB };
+    return encodeImageToLimit(image, { limit, canScale: true }, context);
+  });
+}
