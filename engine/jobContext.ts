@@ -1,4 +1,4 @@
-import type { ProgressListener } from '@/domain/progress';
+import { type ProgressListener, scaleProgress } from '@/domain/progress';
 
 import type { JobName, JobParams, JobResult } from './protocol';
 
@@ -11,6 +11,14 @@ export interface JobContext {
   yieldControl(): Promise<void>;
 }
 
+/** The part of a job's context that code without file I/O needs. */
+export type JobControl = Pick<JobContext, 'reportProgress' | 'yieldControl'>;
+
 export type JobHandlers<Names extends JobName> = {
   [Name in Names]: (params: JobParams<Name>, context: JobContext) => Promise<JobResult<Name>>;
 };
+
+/** The control of one step that covers the interval `start` to `end` of its parent's progress. */
+export function scaleControl(control: JobControl, start: number, end: number): JobControl {
+  return { ...control, reportProgress: scaleProgress(control.reportProgress, start, end) };
+}

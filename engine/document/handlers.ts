@@ -1,3 +1,4 @@
+import { compressPdf } from '../compress/compressPdf';
 import type { JobHandlers } from '../jobContext';
 import { encodeJpeg } from '../jpeg/encodeJpeg';
 import { getPageSize, getPageSizes, isDocumentSigned, withDocument } from '../pdfium/document';
@@ -32,7 +33,15 @@ export const documentHandlers: JobHandlers<keyof DocumentJobs> = {
     return renderedPages;
   },
 
-  async compressPdf() {
-    throw new Error('compressPdf is not implemented');
+  async compressPdf({ input, goal, outputUri }, context) {
+    context.reportProgress({ stage: 'reading', fraction: 0 });
+    const inputBytes = await context.readFile(input.uri);
+    const { bytes, pageCount, notices } = await compressPdf(
+      { bytes: inputBytes, password: input.password, goal },
+      context,
+    );
+    context.reportProgress({ stage: 'writing', fraction: 1 });
+    await context.writeFile(outputUri, bytes);
+    return { sizeBytes: bytes.length, pageCount, notices };
   },
 };

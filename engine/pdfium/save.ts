@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
 
-import type { PdfiumDocument } from './document';
+import { openDocument, type PdfiumDocument } from './document';
 import { getPdfium, viewHeap, withBuffer } from './runtime';
 
 /** Writes the whole document, with the encryption that is currently set on it. */
@@ -23,8 +23,15 @@ export function saveDocument({ handle }: PdfiumDocument): Uint8Array {
 
 /** Writes the whole document with no encryption. */
 export function saveDecrypted(document: PdfiumDocument): Uint8Array {
-  if (document.isEncrypted && !getPdfium().EPDF_RemoveEncryption(document.handle)) {
+  if (!document.isEncrypted) return saveDocument(document);
+  if (!getPdfium().EPDF_RemoveEncryption(document.handle)) {
     throw new AppError('corruptFile', 'EPDF_RemoveEncryption failed');
   }
-  return saveDocument(document);
+  // The first copy keeps the input's cross-reference stream, and through it the password hashes.
+  const decrypted = openDocument(saveDocument(document));
+  try {
+    return saveDocument(decrypted);
+  } finally {
+    decrypted.close();
+  }
 }

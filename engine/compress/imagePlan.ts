@@ -1,0 +1,81 @@
+import { type PDFDocument, PDFRawStream } from 'pdf-lib';
+
+import { clamp, POINTS_PER_INCH, type Size } from '@/domain/geometry';
+
+import { deleteKeys } from '../document/dictValues';
+import { savePdf } from '../document/savePdf';
+import { resizeImage } from '../resizeImage';
+import type { RgbaImage } from '../rgbaImage';
+import { decodePdfImage } from './decodePdfImage';
+import type { PdfImage } from './pdfImages';
+import { type EncodedRaster, getImageEntries, type Raster, type RasterPlan } from './rasterPlan';
+
+/** A smaller image saves little, and is often a QR code or a logo that must stay sharp. */
+const MIN_IMAGE_BYTES = 3000;
+/** Holds two 300 DPI A4 pages. An image beyond it is decoded again for each pass. */
+const DECODE_CACHE_BYTES = 72_000_000;
+const MAX_JPEG_SIDE_PX = 65_500;
+
+function getSizeAtDpi({ sizePx, displayedSizePt }: PdfImage, dpi: number): Size {
+  const convertLength = (lengthPt: number, maxPx: number) =>
+    clamp(Math.round((lengthPt / POINTS_PER_INCH) * dpi), 1, Math.min(maxPx, MAX_JPEG_SIDE_PX));
+  return {
+    width: convertLength(displayedSizePt.width, sizePx.width),
+    height: convertLength(displayedSizePt.height, sizePx.height),
+  };
+}
+
+function createCachingDecoder() {
+  const cache = new Map<PdfImage, RgbaImage>();
+  let cachedBytes = 0;
+  return async (image: PdfImage) => {
+    const cached = cache.get(image);
+    if (cached) return cached;
+    const pixels = await decodePdfImage(image);
+    if (pixels && cachedBytes + pixels.data.length <= DECODE_CACHE_BYTES) {
+      cache.set(image, pixels);
+      cachedBytes += pixels.data.length;
+    }
+    return pixels;
+  };
+}
+
+/** Keeps the image's other entries, such as its mask, layer and structure parent. */
+function createJpegStream({ stream }: PdfImage, encoded: EncodedRaster): PDFRawStream {
+  const dict = stream.dict.clone();
+  deleteKeys(dict, ['Decode', 'DecodeParms', 'DL', 'Alternates']);
+  for (const [key, value] of dict.context.obj(getImageEntries(encoded)).entries()) {
+    dict.set(key, value);
+  }
+  return PDFRawStream.of(dict, encoded.jpeg);
+}
+
+/** Re-encodes `allImages` in place. `currentBytes` is the size of `pdf` when saved as it is. */
+export function createImagePlan(
+  pdf: PDFDocument,
+  allImages: PdfImage[],
+  currentBytes: number,
+): RasterPlan {
+  const images = allImages.filter(({ stream }) => stream.contents.length >= MIN_IMAGE_BYTES);
+  const decodeImage = createCachingDecoder();
+  const rasters = images.map((image): Raster => ({
+    currentBytes: image.stream.contents.length,
+    getSizePx: (dpi) => getSizeAtDpi(image, dpi),
+    async getPixels(sizePx) {
+      const pixels = await decodeImage(image);
+      return pixels && resizeImage(pixels, sizePx);
+    },
+  }));
+
+  return {
+    rasters,
+    fixedBytes: rasters.reduce((bytes, raster) => bytes - raster.currentBytes, currentBytes),
+    buildPdf(encodedImages) {
+      images.forEach((image, index) => {
+        const encoded = encodedImages[index];
+        pdf.context.assign(image.ref, encoded ? createJpegStream(image, encoded) : image.stream);
+      });
+      return savePdf(pdf);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { PDFDocument, PDFName } from 'pdf-lib';
+
+import type { Size } from '@/domain/geometry';
+
+import { getDict, getName, getStream } from '../document/dictValues';
+import { findReachableDicts } from '../document/objectGraph';
+import { savePdf } from '../document/savePdf';
+import { getPageSizes, type PdfiumDocument } from '../pdfium/document';
+import { getRenderSize, renderPage } from '../pdfium/render';
+import { type EncodedRaster, getImageEntries, type RasterPlan } from './rasterPlan';
+import { getReadingSize } from './readingSize';
+
+const FILE_OVERHEAD_BYTES = 400;
+const PAGE_OVERHEAD_BYTES = 280;
+
+/** PDFium has no fallback for a composite font, such as a CJK one, and draws its text blank. */
+export function canRenderAllFonts(pdf: PDFDocument): boolean {
+  return findReachableDicts(pdf.context)
+    .filter(
+      (dict) => getName(dict, 'Subtype')?.startsWith('CIDFontType') && getName(dict, 'BaseFont'),
+    )
+    .map((font) => getDict(font, 'FontDescriptor'))
+    .every((descriptor) =>
+      ['FontFile', 'FontFile2', 'FontFile3'].some((key) => getStream(descriptor, key)),
+    );
+}
+
+function addImagePage(pdf: PDFDocument, { width, height }: Size, encoded: EncodedRaster): void {
+  const { context } = pdf;
+  const { node } = pdf.addPage([width, height]);
+  const image = context.register(context.stream(encoded.jpeg, getImageEntries(encoded)));
+  const content = context.stream(
+    `q ${width.toFixed(3)} 0 0 ${height.toFixed(3)} 0 0 cm /Page Do Q`,
+  );
+  node.set(PDFName.Resources, context.obj({ XObject: { Page: image } }));
+  node.set(PDFName.Contents, context.register(content));
+}
+
+/** Builds a new PDF in which each page is one picture of the page in `document`. */
+export function createPagePlan(document: PdfiumDocument): RasterPlan {
+  const pageSizes = getPageSizes(document);
+  return {
+    rasters: pageSizes.map((sizePt, pageIndex) => ({
+      currentBytes: Infinity,
+      getSizePx: (dpi) => getRenderSize(getReadingSize(sizePt, sizePt), dpi),
+      getPixels: async (sizePx) => renderPage(document, pageIndex, sizePx),
+    })),
+    fixedBytes: FILE_OVERHEAD_BYTES + PAGE_OVERHEAD_BYTES * pageSizes.length,
+    async buildPdf(encodedPages) {
+      const pdf = await PDFDocument.create({ updateMetadata: false });
+      encodedPages.forEach((encoded, pageIndex) => {
+        if (!encoded) throw new Error(`pageIndex ${pageIndex} has no JPEG`);
+        addImagePage(pdf, pageSizes[pageIndex], encoded);
+      });
+      return savePdf(pdf);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type { Size } from '@/domain/geometry';
+
+import { encodeJpeg } from '../jpeg/encodeJpeg';
+import { RGBA_CHANNEL_COUNT, type RgbaImage } from '../rgbaImage';
+import type { RasterSetting } from './rasterSettings';
+
+/** An image or a page that can be written as a JPEG at any resolution. */
+export interface Raster {
+  /** The size of the form that it has now. A JPEG replaces it only if the JPEG is smaller. */
+  currentBytes: number;
+  getSizePx(dpi: number): Size;
+  /** Null if it cannot be decoded. */
+  getPixels(sizePx: Size): Promise<RgbaImage | null>;
+}
+
+export interface EncodedRaster extends Size {
+  jpeg: Uint8Array;
+  isGray: boolean;
+}
+
+/** A way to rebuild a PDF from JPEGs. */
+export interface RasterPlan {
+  rasters: Raster[];
+  /** The expected size of everything in the file but the rasters. */
+  fixedBytes: number;
+  /** `encoded` has one entry for each raster; null keeps its current form. */
+  buildPdf(encoded: (EncodedRaster | null)[]): Promise<Uint8Array>;
+}
+
+/** The largest difference between channels that is not visible as colour. */
+const GRAY_TOLERANCE = 4;
+
+function isGrayImage({ data }: RgbaImage): boolean {
+  for (let offset = 0; offset < data.length; offset += RGBA_CHANNEL_COUNT) {
+    const green = data[offset + 1];
+    if (Math.abs(data[offset] - green) > GRAY_TOLERANCE) return false;
+    if (Math.abs(data[offset + 2] - green) > GRAY_TOLERANCE) return false;
+  }
+  return true;
+}
+
+export async function encodeRaster(
+  raster: Raster,
+  { dpi, quality }: RasterSetting,
+): Promise<EncodedRaster | null> {
+  const pixels = await raster.getPixels(raster.getSizePx(dpi));
+  if (!pixels) return null;
+  const isGray = isGrayImage(pixels);
+  const jpeg = await encodeJpeg(pixels, { quality, chroma: isGray ? 'gray' : '4:2:0' });
+  return { jpeg, isGray, width: pixels.width, height: pixels.height };
+}
+
+/** The entries of an image XObject's dictionary that describe `encoded`. */
+export function getImageEntries({ width, height, isGray }: EncodedRaster) {
+  return {
+    Type: 'XObject',
+    Subtype: 'Image',
+    Filter: 'DCTDecode',
+    Width: width,
+    Height: height,
+    BitsPerComponent: 8,
+    ColorSpace: isGray ? 'DeviceGray' : 'DeviceRGB',
+  };
+}

@@ -1,0 +1,95 @@
+import type { PDFDocument } from 'pdf-lib';
+
+import {
+  type CompressGoal,
+  getFitStatus,
+  getTargetRange,
+  type SizeLimit,
+} from '@/domain/compressGoal';
+
+import { savePdf } from '../document/savePdf';
+import { type JobControl, scaleControl } from '../jobContext';
+import { getPageSizes, type PdfiumDocument } from '../pdfium/document';
+import { createImagePlan } from './imagePlan';
+import { optimizeLosslessly } from './optimizeLosslessly';
+import { canRenderAllFonts, createPagePlan } from './pagePlan';
+import { listPdfImages } from './pdfImages';
+import {
+  buildWithSetting,
+  calibrateEstimate,
+  MIN_SAMPLE_COUNT,
+  searchRasterPlan,
+} from './rasterSearch';
+import { LEVEL_SETTINGS, SEARCH_SETTINGS } from './rasterSettings';
+
+/** The points of the job's progress at which the two lossy steps start. */
+const IMAGES_PROGRESS = 0.1;
+const PAGES_PROGRESS = 0.85;
+/** Pages are not rendered when the estimate of their smallest size is this many limits or more. */
+const MAX_ESTIMATE_RATIO = 1.5;
+
+/** One file, as pdf-lib edits it and as PDFium renders it. */
+export interface OpenPdf {
+  pdf: PDFDocument;
+  document: PdfiumDocument;
+}
+
+export interface ShrunkPdf {
+  bytes: Uint8Array;
+  isRasterized: boolean;
+}
+
+function isOver(sizeBytes: number, limit: SizeLimit): boolean {
+  return getFitStatus(sizeBytes, limit.maxKB).status === 'over';
+}
+
+/** The pages as pictures; null if those are over the limit too. */
+async function rasterizePages(
+  document: PdfiumDocument,
+  limit: SizeLimit,
+  control: JobControl,
+): Promise<Uint8Array | null> {
+  const plan = createPagePlan(document);
+  if (isOver(plan.fixedBytes, limit)) return null;
+  const estimateBytes = await calibrateEstimate(plan, limit, control);
+  const isHopeless = isOver(estimateBytes(SEARCH_SETTINGS[0]) / MAX_ESTIMATE_RATIO, limit);
+  if (isHopeless && plan.rasters.length > MIN_SAMPLE_COUNT) return null;
+  const bytes = await searchRasterPlan(plan, limit, estimateBytes, control);
+  return isOver(bytes.length, limit) ? null : bytes;
+}
+
+/** Takes the first step that reaches `goal`: lossless, images in place, pages as pictures. */
+export async function shrinkPdf(
+  { pdf, document }: OpenPdf,
+  goal: CompressGoal,
+  control: JobControl,
+): Promise<ShrunkPdf> {
+  await optimizeLosslessly(pdf, control);
+  const losslessBytes = await savePdf(pdf);
+  if (goal.mode === 'target' && losslessBytes.length <= getTargetRange(goal.limit).maxBytes) {
+    return { bytes: losslessBytes, isRasterized: false };
+  }
+
+  const images = await listPdfImages(pdf, getPageSizes(document), control);
+  const plan = createImagePlan(pdf, images, losslessBytes.length);
+  if (goal.mode === 'level') {
+    const levelControl = scaleControl(control, IMAGES_PROGRESS, 1);
+    const bytes = await buildWithSetting(plan, LEVEL_SETTINGS[goal.level], levelControl);
+    return { bytes, isRasterized: false };
+  }
+
+  const { limit } = goal;
+  const estimateBytes = await calibrateEstimate(plan, limit, control);
+  const imagesControl = scaleControl(control, IMAGES_PROGRESS, PAGES_PROGRESS);
+  const bytes = await searchRasterPlan(plan, limit, estimateBytes, imagesControl);
+
+  // Rendering helps only where the bytes outside the images, such as fonts, cause the excess.
+  const canRasterize =
+    isOver(bytes.length, limit) &&
+    !isOver(bytes.length - plan.fixedBytes, limit) &&
+    canRenderAllFonts(pdf);
+  const rasterizedBytes = canRasterize
+    ? await rasterizePages(document, limit, scaleControl(control, PAGES_PROGRESS, 1))
+    : null;
+  return { bytes: rasterizedBytes ?? bytes, isRasterized: rasterizedBytes !== null };
+}
