@@ -1,3 +1,5 @@
+import './installCrypto';
+
 import type { DeviceServices } from '@/services';
 
 import { createBarcodeService } from './barcodes';

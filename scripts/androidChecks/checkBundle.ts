@@ -6,6 +6,18 @@ import { PROJECT_DIRECTORY, runExpo } from './runCommand';
 
 const NON_APP_SOURCE_PATTERN = /^\/(dev|scripts|bench|e2e|__tests__|engine(?!\/protocol))\//;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+/** Returns the path of each bundled module, from the project root. */
+function readSourcePaths(sourceMapPath: string): string[] {
+  const { sections }: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => source.replace(PROJECT_DIRECTORY, ''));
+}
+
 /** Builds the bundle and resources with the command that Gradle runs for a release. */
 export function checkBundle(outputDirectory: string): void {
   const bundlePath = join(outputDirectory, 'index.android.bundle');
@@ -24,8 +36,7 @@ export function checkBundle(outputDirectory: string): void {
     PROJECT_DIRECTORY,
   );
 
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const sourcePaths = sources.map((source) => source.replace(PROJECT_DIRECTORY, ''));
+  const sourcePaths = readSourcePaths(sourceMapPath);
   assert.ok(sourcePaths.includes('/adapters/index.ts'), 'sources lacks /adapters/index.ts');
   assert.deepEqual(
     sourcePaths.filter((path) => NON_APP_SOURCE_PATTERN.test(path) || path.includes('expo-router')),

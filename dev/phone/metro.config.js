@@ -1,0 +1,9 @@
+const { join } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source is in the repository root, which is not a workspace.
+config.watchFolders = [join(__dirname, '../..')];
+
+module.exports = config;
