@@ -15,14 +15,11 @@ import type { PDFDocument, PDFImage } from 'pdf-lib';
 
 import { formatPageNumber, getPageNumberLayout } from '@/domain/pageNumbers';
 
-import { loadPdf } from '../../document/loadPdf';
-import { removeSignatures } from '../../document/removeSignatures';
 import { savePdf } from '../../document/savePdf';
 import type { JobContext } from '../../jobContext';
 import type { JobParams } from '../../protocol';
-import type { PdfInput } from '../../protocol/documentJobs';
-import type { WrittenPdf } from '../../protocol/editJobs';
 import { createPageReporter } from '../pageProgress';
+import { rewritePdf } from '../rewritePdf';
 import { PageOverlay } from './pageOverlay';
 
 /** The part of a line's spare width that is to the left of its text. */
@@ -31,22 +28,8 @@ const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 /** Helvetica's digits are this tall. */
 const DIGIT_HEIGHT_EM = 0.7;
 
-async function editPdf(
-  { input, outputUri }: { input: PdfInput; outputUri: string },
-  context: JobContext,
-  edit: (pdf: PDFDocument) => Promise<void>,
-): Promise<WrittenPdf> {
-  context.reportProgress({ stage: 'reading', fraction: 0 });
-  const pdf = await loadPdf(await context.readFile(input.uri), input.password);
-  removeSignatures(pdf);
-  await edit(pdf);
-  const bytes = await savePdf(pdf);
-  await context.writeFile(outputUri, bytes);
-  return { sizeBytes: bytes.length };
-}
-
 export function stampImages(params: JobParams<'stampImages'>, context: JobContext) {
-  return editPdf(params, context, async (pdf) => {
+  return rewritePdf(params, context, async (pdf) => {
     const imagesByUri = new Map<string, PDFImage>();
     const reportPage = createPageReporter(context, params.stamps.length);
     for (const { imageUri, pageIndex, rect, angleDegrees, opacity } of params.stamps) {
@@ -64,6 +47,7 @@ export function stampImages(params: JobParams<'stampImages'>, context: JobContex
         drawObject(overlay.addResource('XObject', image.ref)),
       ]);
     }
+    return savePdf(pdf);
   });
 }
 
@@ -72,7 +56,7 @@ async function embedPng(pdf: PDFDocument, uri: string, context: JobContext): Pro
 }
 
 export function stampPageNumbers(params: JobParams<'stampPageNumbers'>, context: JobContext) {
-  return editPdf(params, context, async (pdf) => {
+  return rewritePdf(params, context, async (pdf) => {
     const font = pdf.embedStandardFont(StandardFonts.Helvetica);
     const pages = pdf.getPages();
     const reportPage = createPageReporter(context, pages.length);
@@ -95,5 +79,6 @@ export function stampPageNumbers(params: JobParams<'stampPageNumbers'>, context:
         endText(),
       ]);
     }
+    return savePdf(pdf);
   });
 }
