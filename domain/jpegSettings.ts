@@ -4,7 +4,7 @@ import type { Size } from './geometry';
 export interface JpegSetting {
   /** 1 to 100. */
   quality: number;
-  /** Of the working size's width and height. */
+  /** Of the decoded image's width and height. */
   scale: number;
 }
 
@@ -18,16 +18,19 @@ const MIN_QUALITY = 30;
 const TOP_QUALITY = 95;
 const MAX_QUALITY = 100;
 const CONVERSION_QUALITY = 75;
-/** Steps of 0.9, then the floor of 0.5; smallest first. */
-const REDUCED_SCALES = [0.5, ...[6, 5, 4, 3, 2, 1].map((stepCount) => 0.9 ** stepCount)];
-/** One scale step changes the size by more than the search's tolerance; this quality is halfway. */
-const HALF_STEP_QUALITY = 34;
+/** Half of a 0.9 step, which changes the size by more than the 15% that a result may leave unused. */
+const SCALE_STEP = Math.sqrt(0.9);
+const MIN_SCALE = 0.5;
 
+/** The working size gives each pixel this much of the limit. At MIN_SCALE it is four times that. */
 const WORKING_BITS_PER_PIXEL = 0.45;
-/** A JPEG input shows how compressible it is: it keeps this part of its bytes near quality 50. */
-const RECOMPRESSION_RATIO = 0.6;
-const MIN_WORKING_BITS_PER_PIXEL = 0.2;
-const MAX_WORKING_PIXEL_COUNT = 16_000_000;
+/** An image is not reduced to a working size that is this close to its own. */
+const MAX_WORKING_SCALE = 0.8;
+/** Above this quality a plain image, such as a sparse page, gains more from pixels. */
+const GROWTH_QUALITY = 50;
+/** The decode leaves room for that growth. */
+const DECODE_BITS_PER_PIXEL = 0.25;
+const MAX_DECODE_PIXEL_COUNT = 16_000_000;
 /** Android decodes at a power-of-two fraction and then scales. This bounds that first bitmap. */
 const MAX_SAMPLED_PIXEL_COUNT = 25_000_000;
 
@@ -38,14 +41,6 @@ const QUANTIZATION_EXPONENT = -0.6;
 const SCALE_EXPONENT = 1.65;
 
 export const FIXED_SIZE_SETTINGS = createSettings(MIN_QUALITY, TOP_QUALITY);
-export const SCALABLE_SETTINGS: JpegSetting[] = [
-  { scale: REDUCED_SCALES[0], quality: MIN_QUALITY },
-  ...REDUCED_SCALES.slice(1).flatMap((scale) => [
-    { scale, quality: MIN_QUALITY },
-    { scale, quality: HALF_STEP_QUALITY },
-  ]),
-  ...FIXED_SIZE_SETTINGS,
-];
 export const SETTINGS_FOR_MINIMUM = createSettings(TOP_QUALITY + 1, MAX_QUALITY);
 
 /** The size of a typical photo of `size` pixels at `setting`. */
@@ -56,21 +51,34 @@ export function estimateJpegBytes(size: Size, { quality, scale }: JpegSetting): 
   return HEADER_BYTES + (size.width * size.height * scale ** SCALE_EXPONENT * bitsPerPixel) / 8;
 }
 
-/** The size at which the search starts. `jpegBytes` is the size of the input, if it is a JPEG. */
-export function getWorkingSize(size: Size, limit: SizeLimit, jpegBytes = Infinity): Size {
-  const inputBitsPerPixel = (jpegBytes * 8) / (size.width * size.height);
-  const bitsPerPixel = Math.max(
-    MIN_WORKING_BITS_PER_PIXEL,
-    Math.min(WORKING_BITS_PER_PIXEL, inputBitsPerPixel * RECOMPRESSION_RATIO),
-  );
-  const budgetPixelCount = (getTargetRange(limit).maxBytes * 8) / bitsPerPixel;
-
+/** The largest pixel size that the search can use within `limit`. Never enlarges. */
+export function getDecodeSize(size: Size, limit: SizeLimit): Size {
   let sampledPixelCount = size.width * size.height;
   while (sampledPixelCount > MAX_SAMPLED_PIXEL_COUNT) sampledPixelCount /= 4;
+  const budgetPixelCount = getBudgetBits(limit) / DECODE_BITS_PER_PIXEL;
   return limitPixelCount(
     size,
-    Math.min(budgetPixelCount, sampledPixelCount, MAX_WORKING_PIXEL_COUNT),
+    Math.min(budgetPixelCount, sampledPixelCount, MAX_DECODE_PIXEL_COUNT),
   );
+}
+
+/**
+ * The settings for an image of `size`, smallest output first: scale steps from half of the working
+ * size, quality 30 to 50 at the working size, growth to `size`, then quality up to 95.
+ */
+export function createScalableSettings(size: Size, limit: SizeLimit): JpegSetting[] {
+  const budgetPixelCount = getBudgetBits(limit) / WORKING_BITS_PER_PIXEL;
+  const budgetScale = Math.min(1, Math.sqrt(budgetPixelCount / (size.width * size.height)));
+  const workingScale = budgetScale > MAX_WORKING_SCALE ? 1 : budgetScale;
+  const minScale = budgetScale * MIN_SCALE;
+  const reducedScales = listScalesBetween(minScale, workingScale);
+  const grownScales = listScalesBetween(workingScale, 1);
+  return [
+    ...[minScale, ...reducedScales].map((scale) => ({ scale, quality: MIN_QUALITY })),
+    ...createSettings(MIN_QUALITY, GROWTH_QUALITY - 1, workingScale),
+    ...grownScales.map((scale) => ({ scale, quality: GROWTH_QUALITY })),
+    ...createSettings(GROWTH_QUALITY, TOP_QUALITY),
+  ];
 }
 
 /**
@@ -95,9 +103,21 @@ export function scalePixelSize({ width, height }: Size, scale: number): Size {
   };
 }
 
-function createSettings(minQuality: number, maxQuality: number): JpegSetting[] {
+function getBudgetBits(limit: SizeLimit): number {
+  return getTargetRange(limit).maxBytes * 8;
+}
+
+/** The steps down from `maxScale`, without either bound, in ascending order. */
+function listScalesBetween(minScale: number, maxScale: number): number[] {
+  const scales: number[] = [];
+  for (let scale = maxScale * SCALE_STEP; scale > minScale; scale *= SCALE_STEP)
+    scales.unshift(scale);
+  return scales;
+}
+
+function createSettings(minQuality: number, maxQuality: number, scale = 1): JpegSetting[] {
   return Array.from({ length: maxQuality - minQuality + 1 }, (_, index) => ({
     quality: minQuality + index,
-    scale: 1,
+    scale,
   }));
 }

@@ -5,7 +5,7 @@ import { stripJpegMetadata } from '@/domain/jpegEdits';
 import { isPlainJpeg, readJpegHeader } from '@/domain/jpegHeader';
 import {
   capLimitAtInput,
-  getWorkingSize,
+  getDecodeSize,
   JPEG_LEVELS,
   limitPixelCount,
 } from '@/domain/jpegSettings';
@@ -18,6 +18,8 @@ import { withImage } from './withImage';
 
 /** Twice the largest limit. A larger input is always re-encoded, so it is not read into memory. */
 const MAX_REUSABLE_BYTES = 20 * 1024 * 1024;
+/** Cameras and editors write 72 or 96 DPI for an image that has no printed size. */
+const MAX_SCREEN_DPI = 96;
 const DECODE_PROGRESS = 0.3;
 
 interface Original {
@@ -34,7 +36,7 @@ export async function compressImage(
 ): Promise<JpegFile> {
   throwIfAborted(context.signal);
   context.onProgress({ stage: 'reading', fraction: 0 });
-  const { jpeg: original, dpi } = await readOriginal(source, context);
+  const { jpeg: original, dpi = 0 } = await readOriginal(source, context);
   const minBytes = goal.mode === 'target' ? getTargetRange(goal.limit).minBytes : 0;
   const writeOriginal = (jpeg: JpegData) => {
     const paddingBytes = Math.max(0, minBytes - jpeg.sizeBytes);
@@ -70,13 +72,12 @@ function isReusable(source: ImageSource, original: JpegData, limit: SizeLimit): 
 function encodeSource(
   source: ImageSource,
   goal: CompressGoal,
-  sourceDpi: number | undefined,
+  sourceDpi: number,
   context: OperationContext,
 ): Promise<JpegData> {
-  const jpegBytes = source.format === 'jpeg' ? source.sizeBytes : undefined;
   const { width, height } =
     goal.mode === 'target'
-      ? getWorkingSize(source, goal.limit, jpegBytes)
+      ? getDecodeSize(source, goal.limit)
       : limitPixelCount(source, JPEG_LEVELS[goal.level].maxPixelCount);
   // Square bounds hold even where the decoder applies an orientation that the header did not show.
   const maxSidePx = Math.max(width, height);
@@ -87,13 +88,14 @@ function encodeSource(
   };
 
   return withImage(context.services.images.decode(source, bounds), (image) => {
-    // Some portals check the DPI of a scan. It means nothing on a reduced camera photo.
-    const dpi = image.width === source.width ? sourceDpi : undefined;
+    // Some portals check the DPI of a scan. It means nothing on a camera photo.
+    const dpi = sourceDpi > MAX_SCREEN_DPI && image.width === source.width ? sourceDpi : undefined;
     if (goal.mode === 'level') {
       encodeContext.onProgress({ stage: 'compressing', fraction: 0 });
       return encodeJpeg(image, { quality: JPEG_LEVELS[goal.level].quality, dpi }, encodeContext);
     }
-    const limit = jpegBytes ? capLimitAtInput(goal.limit, image, jpegBytes) : goal.limit;
+    const limit =
+      source.format === 'jpeg' ? capLimitAtInput(goal.limit, image, source.sizeBytes) : goal.limit;
     return searchJpeg(image, { limit, canScale: true, dpi }, encodeContext);
   });
 }

@@ -4,10 +4,10 @@ import { JPEG_MIME, type ResultFile } from '@/domain/files';
 import type { Size } from '@/domain/geometry';
 import { padJpeg, setJpegDpi } from '@/domain/jpegEdits';
 import {
+  createScalableSettings,
   estimateJpegBytes,
   FIXED_SIZE_SETTINGS,
-  getWorkingSize,
-  SCALABLE_SETTINGS,
+  getDecodeSize,
   scalePixelSize,
   SETTINGS_FOR_MINIMUM,
   type JpegSetting,
@@ -46,9 +46,9 @@ export async function encodeImageToLimit(
   options: LimitOptions,
   context: OperationContext,
 ): Promise<JpegFile> {
-  const workingSize = options.canScale ? getWorkingSize(image, options.limit) : image;
-  const jpeg = await withSize(image, workingSize, options.dpi, (workingImage, dpi) =>
-    searchJpeg(workingImage, { ...options, dpi }, context),
+  const size = options.canScale ? getDecodeSize(image, options.limit) : image;
+  const jpeg = await withSize(image, size, options.dpi, (boundedImage, dpi) =>
+    searchJpeg(boundedImage, { ...options, dpi }, context),
   );
   return writeJpeg(jpeg, context);
 }
@@ -62,7 +62,7 @@ export async function encodeImageAtQuality(
   return writeJpeg(await encodeJpeg(image, options, context), context);
 }
 
-/** Runs the size search on an image that is already at its working size. */
+/** Runs the size search on an image that is no larger than its `getDecodeSize`. */
 export async function searchJpeg(
   image: DecodedImage,
   { limit, canScale, dpi }: LimitOptions,
@@ -71,7 +71,7 @@ export async function searchJpeg(
   let encodeCount = 0;
   const { output, paddingBytes } = await searchSize({
     limit,
-    settings: canScale ? SCALABLE_SETTINGS : FIXED_SIZE_SETTINGS,
+    settings: canScale ? createScalableSettings(image, limit) : FIXED_SIZE_SETTINGS,
     settingsForMinimum: SETTINGS_FOR_MINIMUM,
     estimateBytes: (setting: JpegSetting) => estimateJpegBytes(image, setting),
     encode: ({ quality, scale }) => {
