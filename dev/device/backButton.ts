@@ -23,7 +23,7 @@ export function pressBack(): boolean {
   }
   if (document.querySelector('[aria-modal="true"]')) {
     // react-native-web calls the top Modal's onRequestClose on Escape.
-    document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
+    document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' }));
     return true;
   }
   const event = { type: 'hardwareBackPress', timeStamp: performance.now() };

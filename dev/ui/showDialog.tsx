@@ -13,6 +13,8 @@ export function showDialog<Result>({ title, closeLabel, renderBody }: DialogOpti
   const dialog = document.body.appendChild(document.createElement('dialog'));
   dialog.className = 'system';
   dialog.ariaLabel = title;
+  // Escape would otherwise also close the app's Modal underneath.
+  dialog.addEventListener('keydown', (event) => event.stopPropagation());
   const root = createRoot(dialog);
 
   return new Promise<Result | undefined>((resolve) => {
