@@ -1,9 +1,9 @@
 import { PDFArray, PDFName, PDFRawStream } from 'pdf-lib';
 import type { PDFDict, PDFObject } from 'pdf-lib';
 
+import { parseContentOperations } from '../compress/contentOperations';
 import { getDict, getValue } from '../document/dictValues';
 import { decodeStream } from '../document/streamFilters';
-import { parseContentOperations } from './contentOperations';
 import { getElements } from './pdfObjects';
 
 const CHUNK_BYTES = 8192;
