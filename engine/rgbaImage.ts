@@ -10,3 +10,8 @@ export interface RgbaImage extends Size {
 export function createRgbaImage({ width, height }: Size): RgbaImage {
   return { width, height, data: new Uint8ClampedArray(width * height * RGBA_CHANNEL_COUNT) };
 }
+
+/** One little-endian word for each pixel: red in the lowest byte, alpha in the highest. */
+export function viewPixels({ data, width, height }: RgbaImage): Int32Array {
+  return new Int32Array(data.buffer, data.byteOffset, width * height);
+}

@@ -4,7 +4,6 @@ import { clamp, POINTS_PER_INCH, type Size } from '@/domain/geometry';
 
 import { deleteKeys } from '../document/dictValues';
 import { savePdf } from '../document/savePdf';
-import { resizeImage } from '../resizeImage';
 import type { RgbaImage } from '../rgbaImage';
 import { decodePdfImage } from './decodePdfImage';
 import type { PdfImage } from './pdfImages';
@@ -61,10 +60,7 @@ export function createImagePlan(
   const rasters = images.map((image): Raster => ({
     currentBytes: image.stream.contents.length,
     getSizePx: (dpi) => getSizeAtDpi(image, dpi),
-    async getPixels(sizePx) {
-      const pixels = await decodeImage(image);
-      return pixels && resizeImage(pixels, sizePx);
-    },
+    getPixels: () => decodeImage(image),
   }));
 
   return {

@@ -1,6 +1,7 @@
-import type { Size } from '@/domain/geometry';
+import { clamp, type Size } from '@/domain/geometry';
 
 import { encodeJpeg } from '../jpeg/encodeJpeg';
+import { resizeImage, resizeRows } from '../resizeImage';
 import { RGBA_CHANNEL_COUNT, type RgbaImage } from '../rgbaImage';
 import type { RasterSetting } from './rasterSettings';
 
@@ -9,7 +10,7 @@ export interface Raster {
   /** The size of the form that it has now. A JPEG replaces it only if the JPEG is smaller. */
   currentBytes: number;
   getSizePx(dpi: number): Size;
-  /** Null if it cannot be decoded. */
+  /** At `sizePx` or any larger size. Null if it cannot be decoded. */
   getPixels(sizePx: Size): Promise<RgbaImage | null>;
 }
 
@@ -30,6 +31,11 @@ export interface RasterPlan {
 /** The largest difference between channels that is not visible as colour. */
 const GRAY_TOLERANCE = 4;
 
+/** One row of 4:2:0 JPEG blocks, so a band is coded as it is in the whole image. */
+const BAND_HEIGHT_PX = 16;
+const MIN_SAMPLED_BAND_COUNT = 16;
+const MAX_BAND_STEP = 7;
+
 function isGrayImage({ data }: RgbaImage): boolean {
   for (let offset = 0; offset < data.length; offset += RGBA_CHANNEL_COUNT) {
     const green = data[offset + 1];
@@ -39,15 +45,37 @@ function isGrayImage({ data }: RgbaImage): boolean {
   return true;
 }
 
+async function encodePixels(pixels: RgbaImage, quality: number): Promise<EncodedRaster> {
+  const isGray = isGrayImage(pixels);
+  const jpeg = await encodeJpeg(pixels, { quality, chroma: isGray ? 'gray' : '4:2:0' });
+  return { jpeg, isGray, width: pixels.width, height: pixels.height };
+}
+
 export async function encodeRaster(
   raster: Raster,
   { dpi, quality }: RasterSetting,
 ): Promise<EncodedRaster | null> {
-  const pixels = await raster.getPixels(raster.getSizePx(dpi));
-  if (!pixels) return null;
-  const isGray = isGrayImage(pixels);
-  const jpeg = await encodeJpeg(pixels, { quality, chroma: isGray ? 'gray' : '4:2:0' });
-  return { jpeg, isGray, width: pixels.width, height: pixels.height };
+  const sizePx = raster.getSizePx(dpi);
+  const pixels = await raster.getPixels(sizePx);
+  return pixels && encodePixels(resizeImage(pixels, sizePx), quality);
+}
+
+/** Predicts the size of `encodeRaster` from evenly spaced bands, at a fraction of its cost. */
+export async function sampleRasterBytes(
+  raster: Raster,
+  { dpi, quality }: RasterSetting,
+): Promise<number> {
+  const sizePx = raster.getSizePx(dpi);
+  const pixels = await raster.getPixels(sizePx);
+  if (!pixels) return raster.currentBytes;
+
+  const bandCount = Math.ceil(sizePx.height / BAND_HEIGHT_PX);
+  const bandStep = clamp(Math.floor(bandCount / MIN_SAMPLED_BAND_COUNT), 1, MAX_BAND_STEP);
+  const rowIndexes = [...Array(sizePx.height).keys()].filter(
+    (y) => Math.floor(y / BAND_HEIGHT_PX) % bandStep === Math.floor(bandStep / 2),
+  );
+  const { jpeg } = await encodePixels(resizeRows(pixels, sizePx, rowIndexes), quality);
+  return (jpeg.length * sizePx.height) / rowIndexes.length;
 }
 
 /** The entries of an image XObject's dictionary that describe `encoded`. */

@@ -2,7 +2,13 @@ import { getTargetRange, type SizeLimit } from '@/domain/compressGoal';
 import { searchSize } from '@/domain/sizeSearch';
 
 import { type JobControl, scaleControl } from '../jobContext';
-import { type EncodedRaster, encodeRaster, type Raster, type RasterPlan } from './rasterPlan';
+import {
+  type EncodedRaster,
+  encodeRaster,
+  type Raster,
+  type RasterPlan,
+  sampleRasterBytes,
+} from './rasterPlan';
 import {
   estimateJpegBytes,
   type RasterSetting,
@@ -10,8 +16,8 @@ import {
   SETTINGS_FOR_MINIMUM,
 } from './rasterSettings';
 
-/** With more rasters than this, a sample calibrates the estimate before the first full pass. */
-export const MIN_SAMPLE_COUNT = 3;
+/** A sample of the rasters calibrates the estimate, so that the first full pass usually fits. */
+const MIN_SAMPLE_COUNT = 3;
 const RASTERS_PER_SAMPLE = 10;
 const CALIBRATION_ROUND_COUNT = 2;
 /** The pass count is not known in advance, so each pass takes this part of the progress left. */
@@ -37,6 +43,7 @@ function createEstimate({ rasters, fixedBytes }: RasterPlan, calibration: number
 
 /** Spread evenly over the range of current sizes, which follow the amount of detail. */
 function selectSample(rasters: Raster[]): Raster[] {
+  if (rasters.length <= MIN_SAMPLE_COUNT) return rasters;
   const sampleCount = Math.max(MIN_SAMPLE_COUNT, Math.ceil(rasters.length / RASTERS_PER_SAMPLE));
   const sorted = [...rasters].sort(
     (first, second) => first.currentBytes - second.currentBytes || 0,
@@ -54,7 +61,7 @@ export async function calibrateEstimate(
   control: JobControl,
 ): Promise<SizeEstimate> {
   let estimateBytes = createEstimate(plan, 1);
-  if (plan.rasters.length <= MIN_SAMPLE_COUNT) return estimateBytes;
+  if (plan.rasters.length === 0) return estimateBytes;
 
   const sample = selectSample(plan.rasters);
   const { maxBytes } = getTargetRange(limit);
@@ -69,7 +76,7 @@ export async function calibrateEstimate(
     let measuredBytes = 0;
     for (const raster of sample) {
       await control.yieldControl();
-      measuredBytes += (await encodeRaster(raster, setting))?.jpeg.length ?? raster.currentBytes;
+      measuredBytes += await sampleRasterBytes(raster, setting);
     }
     const expectedBytes = sumBy(sample, (raster) => estimateRasterBytes(raster, setting));
     estimateBytes = createEstimate(plan, measuredBytes / expectedBytes);

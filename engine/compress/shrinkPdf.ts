@@ -14,12 +14,7 @@ import { createImagePlan } from './imagePlan';
 import { optimizeLosslessly } from './optimizeLosslessly';
 import { canRenderAllFonts, createPagePlan } from './pagePlan';
 import { listPdfImages } from './pdfImages';
-import {
-  buildWithSetting,
-  calibrateEstimate,
-  MIN_SAMPLE_COUNT,
-  searchRasterPlan,
-} from './rasterSearch';
+import { buildWithSetting, calibrateEstimate, searchRasterPlan } from './rasterSearch';
 import { LEVEL_SETTINGS, SEARCH_SETTINGS } from './rasterSettings';
 
 /** The points of the job's progress at which the two lossy steps start. */
@@ -52,8 +47,7 @@ async function rasterizePages(
   const plan = createPagePlan(document);
   if (isOver(plan.fixedBytes, limit)) return null;
   const estimateBytes = await calibrateEstimate(plan, limit, control);
-  const isHopeless = isOver(estimateBytes(SEARCH_SETTINGS[0]) / MAX_ESTIMATE_RATIO, limit);
-  if (isHopeless && plan.rasters.length > MIN_SAMPLE_COUNT) return null;
+  if (isOver(estimateBytes(SEARCH_SETTINGS[0]) / MAX_ESTIMATE_RATIO, limit)) return null;
   const bytes = await searchRasterPlan(plan, limit, estimateBytes, control);
   return isOver(bytes.length, limit) ? null : bytes;
 }

@@ -1,9 +1,17 @@
-import { createRgbaImage, RGBA_CHANNEL_COUNT, type RgbaImage } from '../rgbaImage';
+import { createRgbaImage, type RgbaImage, viewPixels } from '../rgbaImage';
 import { type PdfiumDocument, withPage } from './document';
 import { getPdfium, viewHeap } from './runtime';
 
 /** By FPDFBitmap_GetFormat: gray, BGR, BGRx, BGRA. */
 const BYTES_PER_PIXEL: Record<number, number> = { 1: 1, 2: 3, 3: 4, 4: 4 };
+
+function copyRow(source: Uint8Array, bytesPerPixel: number, target: Int32Array): void {
+  const greenOffset = bytesPerPixel === 1 ? 0 : 1;
+  for (let x = 0, offset = 0; x < target.length; x++, offset += bytesPerPixel) {
+    const red = source[offset + 2 * greenOffset];
+    target[x] = red | (source[offset + greenOffset] << 8) | (source[offset] << 16) | (255 << 24);
+  }
+}
 
 function copyBitmap(bitmap: number): RgbaImage {
   const api = getPdfium();
@@ -11,21 +19,13 @@ function copyBitmap(bitmap: number): RgbaImage {
   const height = api.FPDFBitmap_GetHeight(bitmap);
   const stride = api.FPDFBitmap_GetStride(bitmap);
   const bytesPerPixel = BYTES_PER_PIXEL[api.FPDFBitmap_GetFormat(bitmap)];
-  const [redOffset, greenOffset] = bytesPerPixel === 1 ? [0, 0] : [2, 1];
   const source = viewHeap(api.FPDFBitmap_GetBuffer(bitmap), stride * height);
 
   const image = createRgbaImage({ width, height });
-  const target = new Uint8Array(image.data.buffer);
-  let targetOffset = 0;
+  const target = viewPixels(image);
   for (let y = 0; y < height; y++) {
-    const rowEnd = y * stride + width * bytesPerPixel;
-    for (let offset = y * stride; offset < rowEnd; offset += bytesPerPixel) {
-      target[targetOffset] = source[offset + redOffset];
-      target[targetOffset + 1] = source[offset + greenOffset];
-      target[targetOffset + 2] = source[offset];
-      target[targetOffset + 3] = 255;
-      targetOffset += RGBA_CHANNEL_COUNT;
-    }
+    const sourceRow = source.subarray(y * stride, (y + 1) * stride);
+    copyRow(sourceRow, bytesPerPixel, target.subarray(y * width, (y + 1) * width));
   }
   return image;
 }
