@@ -16,6 +16,16 @@ import type { DecodedImage, ImageService, ImageTransform } from '@/services/imag
 import { flattenOnWhite } from './imagesFlatten';
 
 const FORMATS_WITH_ALPHA: ImageFormat[] = ['png', 'webp'];
+/** The end-of-image marker of a JPEG, and the checksum of a PNG's last chunk. */
+const FILE_TRAILERS = {
+  [SaveFormat.JPEG]: [0xff, 0xd9],
+  [SaveFormat.PNG]: [0xae, 0x42, 0x60, 0x82],
+};
+
+interface SaveOptions {
+  format: keyof typeof FILE_TRAILERS;
+  compress?: number;
+}
 
 export function createImageService(files: FileService): ImageService {
   return {
@@ -25,9 +35,8 @@ export function createImageService(files: FileService): ImageService {
         const code = format === 'heic' ? 'heicUnsupported' : 'corruptFile';
         throw new AppError(code, `${format} decode failed`, { cause });
       });
-      return wrapImage(
-        FORMATS_WITH_ALPHA.includes(format) ? await removeAlpha(image, files) : image,
-      );
+      const hasAlpha = FORMATS_WITH_ALPHA.includes(format);
+      return wrapImage(hasAlpha ? await removeAlpha(image, files) : image, files);
     },
   };
 }
@@ -42,7 +51,9 @@ function loadImage(uri: string, bounds: Size): Promise<ImageRef> {
 /** The JPEG encoder turns transparent pixels black. Releases `image`. */
 async function removeAlpha(image: ImageRef, files: FileService): Promise<ImageRef> {
   const size = { width: image.width, height: image.height };
-  const pngUri = await saveImage(image, { format: SaveFormat.PNG }).finally(() => image.release());
+  const pngUri = await saveImage(image, { format: SaveFormat.PNG }, files).finally(() =>
+    image.release(),
+  );
   const opaqueUri = joinUri(files.cacheDirectory, `${createId()}.jpg`);
   try {
     await files.writeBytes(opaqueUri, flattenOnWhite(await files.readBytes(pngUri)));
@@ -52,17 +63,16 @@ async function removeAlpha(image: ImageRef, files: FileService): Promise<ImageRe
   }
 }
 
-function wrapImage(image: ImageRef): DecodedImage {
+function wrapImage(image: ImageRef, files: FileService): DecodedImage {
   return {
     width: image.width,
     height: image.height,
-    transform: async (transform) => wrapImage(await transformImage(image, transform)),
-    // Android truncates compress * 100 and browsers round it; an offset of 0.25 is exact for both.
-    encodeJpeg: (quality) =>
-      saveImage(image, {
-        format: SaveFormat.JPEG,
-        compress: Math.min(1, (Math.round(quality) + 0.25) / 100),
-      }),
+    transform: async (transform) => wrapImage(await transformImage(image, transform), files),
+    encodeJpeg(quality) {
+      // Android truncates compress * 100 and browsers round it; an offset of 0.25 suits both.
+      const compress = Math.min(1, (Math.round(quality) + 0.25) / 100);
+      return saveImage(image, { format: SaveFormat.JPEG, compress }, files);
+    },
     release: () => image.release(),
   };
 }
@@ -87,11 +97,17 @@ function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
   return context.renderAsync().finally(() => context.release());
 }
 
-async function saveImage(image: ImageRef, options: { format: SaveFormat; compress?: number }) {
-  try {
-    return (await image.saveAsync(options)).uri;
-  } catch (cause) {
+async function saveImage(image: ImageRef, options: SaveOptions, files: FileService) {
+  const { uri } = await image.saveAsync(options).catch((cause: unknown) => {
     const isStorageFull = /ENOSPC|No space left/.test(String(cause));
     throw new AppError(isStorageFull ? 'storageFull' : 'unexpected', 'saveAsync failed', { cause });
-  }
+  });
+
+  // The library ignores a failed Bitmap.compress, which leaves a truncated file on full storage.
+  const trailer = FILE_TRAILERS[options.format];
+  const offset = Math.max(0, (await files.getSize(uri)) - trailer.length);
+  const tail = await files.readBytes(uri, { offset, length: trailer.length });
+  if (trailer.every((byte, index) => byte === tail[index])) return uri;
+  await files.remove(uri);
+  throw new AppError('storageFull', `saveAsync wrote a truncated ${options.format}`);
 }

@@ -21,6 +21,8 @@ const CONVERSION_QUALITY = 75;
 /** Half of a 0.9 step, which changes the size by more than the 15% that a result may leave unused. */
 const SCALE_STEP = Math.sqrt(0.9);
 const MIN_SCALE = 0.5;
+/** Qualities up to this one fill the gap between two scale steps. */
+const MAX_REDUCED_QUALITY = 33;
 
 /** The working size gives each pixel this much of the limit. At MIN_SCALE it is four times that. */
 const WORKING_BITS_PER_PIXEL = 0.45;
@@ -74,7 +76,8 @@ export function createScalableSettings(size: Size, limit: SizeLimit): JpegSettin
   const reducedScales = listScalesBetween(minScale, workingScale);
   const grownScales = listScalesBetween(workingScale, 1);
   return [
-    ...[minScale, ...reducedScales].map((scale) => ({ scale, quality: MIN_QUALITY })),
+    { scale: minScale, quality: MIN_QUALITY },
+    ...reducedScales.flatMap((scale) => createSettings(MIN_QUALITY, MAX_REDUCED_QUALITY, scale)),
     ...createSettings(MIN_QUALITY, GROWTH_QUALITY - 1, workingScale),
     ...grownScales.map((scale) => ({ scale, quality: GROWTH_QUALITY })),
     ...createSettings(GROWTH_QUALITY, TOP_QUALITY),

@@ -1,4 +1,5 @@
 import {
+  buildDatedStem,
   buildFileName,
   buildSizedFileName,
   getUniqueName,
@@ -53,6 +54,10 @@ test.each(['Marksheet.pdf', 'Marksheet_196KB.pdf', 'Marksheet_196KB (2).pdf'])(
     expect(buildSizedFileName(name, 49_000, PDF_MIME)).toBe('Marksheet_48KB.pdf');
   },
 );
+
+test('buildDatedStem uses the local date', () => {
+  expect(buildDatedStem('Photo', new Date(2027, 0, 5, 0, 30))).toBe('Photo_2027-01-05');
+});
 
 test.each([
   ['New.pdf', 'New.pdf'],

@@ -1,3 +1,6 @@
+import { PDFDocument } from 'pdf-lib';
+import sharp from 'sharp';
+
 import type { CompressGoal, SizeLimit } from '@/domain/compressGoal';
 import { compressSource } from '@/operations/compressSource';
 import { importSource } from '@/operations/importSource';
@@ -79,7 +82,8 @@ test.each([
   ['CMYK', () => toBytes(drawPhoto(SMALL_SIZE).toColourspace('cmyk').jpeg())],
 ])('compressSource converts a %s JPEG that fits, without enlarging it', async (_title, create) => {
   const input = await create();
-  const { bytes } = await compress(input, toTarget({ maxKB: 500 }));
+  const { bytes, notices } = await compress(input, toTarget({ maxKB: 500 }));
+  expect(notices).toEqual(['convertedToJpeg']);
   expect(await readImageMetadata(bytes)).toMatchObject({ isProgressive: false, channels: 3 });
   expect(bytes.length).toBeLessThanOrEqual(input.length);
 });
@@ -121,6 +125,32 @@ test('compressSource keeps the input when a level would enlarge it', async () =>
   const input = await createPhotoJpeg({ ...SMALL_SIZE, quality: 20 });
   const result = await compress(input, { mode: 'level', level: 'low' });
   expect(result).toMatchObject({ bytes: input, notices: ['unchanged'] });
+});
+
+test.each([5, 20, 50])('compressSource fits black and white noise in %d KB', async (maxKB) => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 400 } as const;
+  const image = sharp({
+    create: { width: 800, height: 600, channels: 3, background: 'white', noise },
+  });
+  const { sizeBytes } = await compress(
+    await toBytes(image.extractChannel(0).png()),
+    toTarget({ maxKB }),
+  );
+  expect(sizeBytes).toBeLessThanOrEqual(maxKB * 1000);
+});
+
+test('compressSource fits a scanned PDF and names it as a PDF', async () => {
+  const pdf = await PDFDocument.create();
+  pdf
+    .addPage([400, 300])
+    .drawImage(await pdf.embedJpg(await createPhotoJpeg()), { width: 400, height: 300 });
+  const { bytes, ...result } = await compress(await pdf.save(), toTarget({ maxKB: 50 }));
+  expect(bytes.length).toBeLessThanOrEqual(50_000);
+  expect(result).toMatchObject({
+    sizeBytes: bytes.length,
+    pageCount: 1,
+    name: expect.stringMatching(/^Photo_\d+KB\.pdf$/),
+  });
 });
 
 test('compressSource reports progress that rises to 1', async () => {

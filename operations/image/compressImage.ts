@@ -50,7 +50,10 @@ export async function compressImage(
   if (original && original.sizeBytes >= minBytes && original.sizeBytes <= encoded.sizeBytes) {
     return writeOriginal(original);
   }
-  return writeResult(encoded, source.format === 'jpeg' ? [] : ['convertedToJpeg'], context);
+  // A JPEG that was already in range was encoded only because it is rotated, progressive or CMYK.
+  const wasInRange = goal.mode === 'target' && isInTargetRange(source.sizeBytes, goal.limit);
+  const isConverted = source.format !== 'jpeg' || wasInRange;
+  return writeResult(encoded, isConverted ? ['convertedToJpeg'] : [], context);
 }
 
 async function readOriginal(source: ImageSource, context: OperationContext): Promise<Original> {

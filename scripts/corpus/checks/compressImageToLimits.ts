@@ -41,7 +41,8 @@ async function measureDifference(inputPath: string, outputPath: string): Promise
 }
 
 async function checkLimit(source: Source, maxKB: number, outputPath: string, context: TestContext) {
-  const { encodedQualities } = context.services.images;
+  const { counts, encodedQualities } = context.services.images;
+  counts.decode = 0;
   encodedQualities.length = 0;
   const result = await compressSource(source, { mode: 'target', limit: { maxKB } }, context);
   copyFileSync(fileURLToPath(result.uri), outputPath);
@@ -55,6 +56,7 @@ async function checkLimit(source: Source, maxKB: number, outputPath: string, con
       notices.includes('unchanged'),
     `under 85% of the limit: ${summary}`,
   );
+  assert.ok(counts.decode <= 1, `${counts.decode} decodes: ${summary}`);
   assert.ok(encodedQualities.length <= MAX_ENCODE_COUNT, `too many encodes: ${summary}`);
 
   const { format, isProgressive, space, exif, xmp, iptc } = await sharp(outputPath).metadata();
