@@ -19,7 +19,7 @@ const PDF = ['pdf'] as const;
 
 /** A tool's id is also its route name and its key under `tools` in the locales. */
 export const TOOLS: Record<ToolId, Tool> = {
-  compress: { icon: 'arrow-collapse', accent: ACCENTS.indigo, kinds: ANY, multiple: false },
+  compress: { icon: 'arrow-collapse', accent: ACCENTS.indigo, kinds: ANY, multiple: true },
   photo: { icon: 'account-box-outline', accent: ACCENTS.pink, kinds: IMAGE, multiple: false },
   idCard: {
     icon: 'card-account-details-outline',

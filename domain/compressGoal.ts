@@ -27,6 +27,14 @@ export function getFitStatus(resultBytes: number, maxKB: number): FitStatus {
   return { status: 'over', overByKB: Math.ceil(excessBytes / BYTES_PER_KB) };
 }
 
+export function isOverLimit(sizeBytes: number, limit: SizeLimit | undefined): boolean {
+  return limit !== undefined && getFitStatus(sizeBytes, limit.maxKB).status === 'over';
+}
+
+export function getGoalLimit(goal: CompressGoal): SizeLimit | undefined {
+  return goal.mode === 'target' ? goal.limit : undefined;
+}
+
 /** The sizes that pass `limit` at both 1,000 and 1,024 bytes per KB, if any; else at 1,024. */
 export function getTargetRange({ maxKB, minKB = 0 }: SizeLimit): ByteRange {
   const minBytes = Math.ceil(minKB * BYTES_PER_KB);

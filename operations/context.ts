@@ -15,3 +15,13 @@ export interface OperationContext {
 export function createJobUri(context: Pick<OperationContext, 'jobDirectory'>, extension: string) {
   return joinUri(context.jobDirectory, `${createId()}.${extension}`);
 }
+
+/** A context for short work that shows no progress and cannot be cancelled. */
+export function createSilentContext(services: Services, jobDirectory: string): OperationContext {
+  return {
+    services,
+    jobDirectory,
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+  };
+}

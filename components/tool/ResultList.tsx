@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { getFitStatus, type SizeLimit } from '@/domain/compressGoal';
+import { isOverLimit, type SizeLimit } from '@/domain/compressGoal';
 import { formatSize } from '@/domain/formatSize';
 
 import { showFullScreenPreview } from './showFullScreenPreview';
@@ -46,7 +46,7 @@ export function ResultList({ actions, limit, children }: ResultListProps) {
                   {t('result.totalSize', { size: formatSize(totalBytes) })}
                 </Text>
               </Column>
-              {limit && <FitPill isLarge sizeBytes={largestBytes} limit={limit} />}
+              <FitPill isLarge sizeBytes={largestBytes} limit={limit} />
             </Row>
           </Card>
           {children}
@@ -60,7 +60,7 @@ export function ResultList({ actions, limit, children }: ResultListProps) {
           leading={<PageThumbnail file={result} />}
           accessory={
             limit &&
-            getFitStatus(result.sizeBytes, limit.maxKB).status === 'over' && (
+            isOverLimit(result.sizeBytes, limit) && (
               <FitPill sizeBytes={result.sizeBytes} limit={limit} />
             )
           }

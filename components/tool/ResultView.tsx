@@ -3,36 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { Card } from '@/components/ui/Card';
-import { confirmDiscard } from '@/components/ui/dialogs';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import type { Tone } from '@/constants/theme';
-import { getFitStatus, type SizeLimit } from '@/domain/compressGoal';
-import type { ResultFile, ResultNotice, Source } from '@/domain/files';
-import { useBackStep } from '@/hooks/useBackStep';
 import { findToolsForFiles } from '@/constants/tools';
+import { isOverLimit, type SizeLimit } from '@/domain/compressGoal';
+import type { ResultFile, Source } from '@/domain/files';
 
 import { OverLimitCard } from './OverLimitCard';
 import { PageStrip } from './PageStrip';
 import { ResultFooter } from './ResultFooter';
 import { ResultList } from './ResultList';
+import { ResultNotices } from './ResultNotices';
 import { ResultPreview } from './ResultPreview';
 import { SizeMeter } from './SizeMeter';
 import { ToolHeader } from './ToolFlow';
-import { useResultActions } from './useResultActions';
-
-const NOTICE_TONES: Record<ResultNotice, Tone> = {
-  unchanged: 'primary',
-  convertedToJpeg: 'primary',
-  padded: 'primary',
-  signatureKept: 'success',
-  passwordKept: 'warning',
-  passwordRemoved: 'warning',
-  pagesRasterized: 'warning',
-  signatureRemoved: 'warning',
-};
+import { useResultActions, useResultBackStep } from './useResultActions';
 
 interface ResultViewProps {
   results: ResultFile[];
@@ -56,22 +42,13 @@ export function ResultView({
   const { t } = useTranslation();
   const actions = useResultActions(jobResults);
   const { results } = actions;
-  const isOver = results.some(
-    (result) => limit && getFitStatus(result.sizeBytes, limit.maxKB).status === 'over',
-  );
-  const notices = [...new Set(results.flatMap((result) => result.notices))];
+  const isOver = results.some((result) => isOverLimit(result.sizeBytes, limit));
 
-  useBackStep(async (close) => {
-    if (actions.busyAction === 'save') return;
-    if (actions.isSaved) close();
-    else if (!actions.hasUnsavedWork || (await confirmDiscard())) onBack();
-  });
+  useResultBackStep(actions, onBack);
 
   const details = (
     <>
-      {notices.map((notice) => (
-        <Notice key={notice} tone={NOTICE_TONES[notice]} message={t(`result.notices.${notice}`)} />
-      ))}
+      <ResultNotices results={results} />
       {children}
     </>
   );

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { BYTES_PER_KB, getFitStatus, type SizeLimit } from '@/domain/compressGoal';
+import { BYTES_PER_KB, getFitStatus, isOverLimit, type SizeLimit } from '@/domain/compressGoal';
 import type { ResultFile, Source } from '@/domain/files';
 import { formatLimit, formatSize } from '@/domain/formatSize';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -23,10 +23,12 @@ export function FitPill({
   isLarge,
 }: {
   sizeBytes: number;
-  limit: SizeLimit;
+  limit?: SizeLimit;
   isLarge?: boolean;
 }) {
   const { t } = useTranslation();
+  if (!limit)
+    return <Pill isLarge={isLarge} tone="success" icon="check-circle" label={t('result.ready')} />;
   const fit = getFitStatus(sizeBytes, limit.maxKB);
   return fit.status === 'fits' ? (
     <Pill isLarge={isLarge} tone="success" icon="check-circle" label={t('result.fits')} />
@@ -43,7 +45,7 @@ export function FitPill({
 function LimitBar({ sizeBytes, limit }: { sizeBytes: number; limit: SizeLimit }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOver = getFitStatus(sizeBytes, limit.maxKB).status === 'over';
+  const isOver = isOverLimit(sizeBytes, limit);
   const fraction = Math.min(1, (sizeBytes / (limit.maxKB * BYTES_PER_KB)) * LIMIT_MARK_FRACTION);
   const maximum = formatLimit(limit.maxKB);
   return (
@@ -94,11 +96,7 @@ export function SizeMeter({ result, original, limit }: SizeMeterProps) {
       <Column>
         <Row wrap gap="xs" style={styles.summary}>
           <Text variant="meter">{formatSize(result.sizeBytes, limit?.maxKB)}</Text>
-          {limit ? (
-            <FitPill isLarge sizeBytes={result.sizeBytes} limit={limit} />
-          ) : (
-            <Pill isLarge tone="success" icon="check-circle" label={t('result.ready')} />
-          )}
+          <FitPill isLarge sizeBytes={result.sizeBytes} limit={limit} />
         </Row>
         {lines.map((line) => (
           <Text key={line} variant="caption" color="secondaryText">

@@ -4,7 +4,7 @@ import { pickLibraryFiles, type PickOptions } from '@/components/files/pickLibra
 import { showMenu } from '@/components/ui/dialogs';
 import { showError } from '@/components/ui/showError';
 import { showSnackbar } from '@/components/ui/Snackbar';
-import type { IconName } from '@/constants/icons';
+import { ACCENTS } from '@/constants/theme';
 import { getErrorCode } from '@/domain/errors';
 import type { PickedFile } from '@/domain/files';
 import { MAX_FILE_COUNT } from '@/domain/inputLimits';
@@ -12,17 +12,17 @@ import { getRecordFile } from '@/operations/locations';
 import type { Services } from '@/services';
 import { savePendingTool, type PendingTool } from '@/stores/pendingTool';
 
-const PICKER_ICONS = {
-  camera: 'camera-outline',
-  gallery: 'image-outline',
-  document: 'file-document-outline',
-  scanner: 'line-scan',
-  library: 'bookshelf',
-} satisfies Record<string, IconName>;
+const PICKERS = {
+  camera: { icon: 'camera-outline', accent: ACCENTS.pink },
+  gallery: { icon: 'image-outline', accent: ACCENTS.violet },
+  document: { icon: 'file-document-outline', accent: ACCENTS.blue },
+  scanner: { icon: 'line-scan', accent: ACCENTS.green },
+  library: { icon: 'bookshelf', accent: ACCENTS.indigo },
+} as const;
 
-export type Picker = keyof typeof PICKER_ICONS;
+export type Picker = keyof typeof PICKERS;
 
-const ALL_PICKERS = Object.keys(PICKER_ICONS) as Picker[];
+const ALL_PICKERS = Object.keys(PICKERS) as Picker[];
 const PDF_PICKERS: Picker[] = ['document', 'library'];
 
 export interface PickRequest extends PickOptions {
@@ -43,7 +43,7 @@ function choosePicker({ kinds, multiple, title }: PickRequest) {
     title: title ?? t(multiple ? 'source.chooseFiles' : 'source.chooseFile'),
     options: pickers.map((picker) => ({
       value: picker,
-      icon: PICKER_ICONS[picker],
+      ...PICKERS[picker],
       title: t(`source.${picker}.title`),
       subtitle: t(`source.${picker}.subtitle`),
     })),

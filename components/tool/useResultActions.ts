@@ -2,15 +2,17 @@ import { useRef, useState } from 'react';
 
 import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { promptFileName } from '@/components/files/promptFileName';
+import { confirmDiscard } from '@/components/ui/dialogs';
 import { showError } from '@/components/ui/showError';
-import type { ToolParams } from '@/constants/routes';
 import { getErrorCode } from '@/domain/errors';
 import type { ResultFile } from '@/domain/files';
-import type { FileRecord, ToolId } from '@/domain/records';
+import type { FileRecord } from '@/domain/records';
 import { useAppNavigation, useToolRoute } from '@/hooks/useAppNavigation';
+import { useBackStep } from '@/hooks/useBackStep';
 import { useJobDirectory } from '@/hooks/useJobDirectory';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useServices } from '@/hooks/useServices';
+import { createSilentContext } from '@/operations/context';
 import { getRecordUri } from '@/operations/locations';
 import { getDownloadsDirectory, saveToDownloads, saveToLibrary } from '@/operations/saveResult';
 import { shareFiles, type ShareTarget } from '@/operations/shareFiles';
@@ -56,8 +58,7 @@ export function useResultActions(jobResults: ResultFile[]) {
   }
 
   async function saveResult(result: ResultFile) {
-    const { signal } = new AbortController();
-    const context = { services, jobDirectory, signal, onProgress: () => undefined };
+    const context = createSilentContext(services, jobDirectory);
     const record =
       records[result.uri] ??
       (await saveToLibrary(result, { profile: activeProfile, sourceTool: toolId }, context));
@@ -65,14 +66,6 @@ export function useResultActions(jobResults: ResultFile[]) {
     const uri = getRecordUri(services.files, record);
     const name = await saveToDownloads({ ...record, uri }, downloadsDirectory, services);
     setDownloadNames((current) => ({ ...current, [result.uri]: name }));
-  }
-
-  function openTool(nextToolId: ToolId, params?: ToolParams) {
-    setIsHandedOver(true);
-    navigation.push(nextToolId, {
-      ...params,
-      files: results.map(({ uri, name }) => ({ uri, name })),
-    });
   }
 
   return {
@@ -84,7 +77,7 @@ export function useResultActions(jobResults: ResultFile[]) {
         ? [...downloadsDirectory, downloadNames[results[0].uri]]
         : downloadsDirectory,
     isInLibrary,
-    isSaved: results.every((result) => result.uri in downloadNames),
+    isSaved: results.length > 0 && results.every((result) => result.uri in downloadNames),
     /** Whether leaving would lose the only copy of a result. */
     hasUnsavedWork: !isHandedOver && !results.every(isInLibrary),
     async rename(result: ResultFile) {
@@ -101,7 +94,18 @@ export function useResultActions(jobResults: ResultFile[]) {
       runExclusively(target, () => shareFiles(results, target, services)),
     async openInAnotherTool() {
       const nextToolId = await chooseTool(results.map(getRecordKind));
-      if (nextToolId) openTool(nextToolId);
+      if (!nextToolId) return;
+      setIsHandedOver(true);
+      navigation.push(nextToolId, { files: results.map(({ uri, name }) => ({ uri, name })) });
     },
   };
+}
+
+/** Back closes the tool after a save. Otherwise it calls `onBack`, asking first if work is lost. */
+export function useResultBackStep(actions: ResultActions, onBack: () => void): void {
+  useBackStep(async (close) => {
+    if (actions.busyAction === 'save') return;
+    if (actions.isSaved) close();
+    else if (!actions.hasUnsavedWork || (await confirmDiscard())) onBack();
+  });
 }

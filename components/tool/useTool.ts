@@ -8,17 +8,19 @@ import { useJobDirectory } from '@/hooks/useJobDirectory';
 import { useServices } from '@/hooks/useServices';
 
 import { importFiles } from './importFiles';
-import { pickFiles, type PickRequest } from './pickFiles';
+import { pickFiles, type Picker, type PickRequest } from './pickFiles';
 
 export type ToolController<Result> = ReturnType<typeof useTool<Result>>;
 
 interface ToolOptions {
   /** False for a tool that has a step before its source. Route files are imported either way. */
   picksOnOpen?: boolean;
+  /** For a tool with a separate flow for several files. One file then replaces the source. */
+  onSeveralFiles?(files: PickedFile[], picker?: Picker): void;
 }
 
 /** The state that every tool shares: its job directory, its sources, their import, and its job. */
-export function useTool<Result>({ picksOnOpen = true }: ToolOptions = {}) {
+export function useTool<Result>({ picksOnOpen = true, onSeveralFiles }: ToolOptions = {}) {
   const services = useServices();
   const route = useToolRoute();
   const { toolId, kitSlot } = route;
@@ -47,15 +49,17 @@ export function useTool<Result>({ picksOnOpen = true }: ToolOptions = {}) {
   }
 
   /** Appends to the sources of a tool that takes several files, and replaces them otherwise. */
-  async function acceptFiles(files: PickedFile[]) {
-    const imported = await importPicked(files, multiple ? sources.length : 0);
+  async function acceptFiles(files: PickedFile[], picker?: Picker) {
+    if (onSeveralFiles && files.length > 1) return onSeveralFiles(files, picker);
+    const appends = multiple && !onSeveralFiles;
+    const imported = await importPicked(files, appends ? sources.length : 0);
     if (imported.length === 0) return;
-    setSources((current) => (multiple ? [...current, ...imported] : imported));
+    setSources((current) => (appends ? [...current, ...imported] : imported));
   }
 
   async function pickSources(request?: Partial<PickRequest>) {
     const result = await pick(request);
-    if (result) await acceptFiles(result.files);
+    if (result) await acceptFiles(result.files, result.picker);
   }
 
   const openInitialSources = useEffectEvent(() => {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -31,6 +31,11 @@ export function TextField(props: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getFontStyle('input', props.value || props.placeholder || '');
   const message = error ?? hint;
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  // Focus scrolls the field into view, so that an error below the fold is seen.
+  useEffect(() => {
+    if (error) inputRef.current?.focus();
+  }, [error]);
   return (
     <Column gap="xs">
       {!isLabelHidden && <Text variant="row">{label}</Text>}
@@ -38,6 +43,7 @@ export function TextField(props: TextFieldProps) {
         <View style={[styles.field, isFocused && styles.focused, !!error && styles.invalid]}>
           {leading && <View style={styles.leading}>{leading}</View>}
           <TextInput
+            ref={inputRef}
             aria-label={label}
             autoCorrect={false}
             placeholderTextColor={colors.secondaryText}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { CompressGoal, CompressLevel, SizeLimit } from '@/domain/compressGoal';
 import { useLimitForm } from '@/hooks/useLimitForm';
 
-const DEFAULT_LIMIT: SizeLimit = { maxKB: 100 };
+export const DEFAULT_LIMIT: SizeLimit = { maxKB: 100 };
 
 export type GoalForm = ReturnType<typeof useGoalForm>;
 

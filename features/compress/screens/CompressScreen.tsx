@@ -1,16 +1,28 @@
+import { useState } from 'react';
+
 import { ResultView } from '@/components/tool/ResultView';
 import { SourceCard } from '@/components/tool/SourceCard';
 import { OptionsScreen, ToolFlow } from '@/components/tool/ToolFlow';
 import { useTool } from '@/components/tool/useTool';
-import type { SizeLimit } from '@/domain/compressGoal';
-import type { ResultFile } from '@/domain/files';
+import { getGoalLimit, type SizeLimit } from '@/domain/compressGoal';
+import type { PickedFile, ResultFile } from '@/domain/files';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { chooseOperation } from '../chooseOperation';
+import { BatchFlow } from '../components/BatchFlow';
 import { GoalFields } from '../components/GoalFields';
-import { useGoalForm } from '../hooks/useGoalForm';
+import { DEFAULT_LIMIT, useGoalForm } from '../hooks/useGoalForm';
 
 export function CompressScreen() {
-  const tool = useTool<{ file: ResultFile; limit?: SizeLimit }>();
+  const navigation = useAppNavigation();
+  const [batchFiles, setBatchFiles] = useState<PickedFile[]>();
+  const tool = useTool<{ file: ResultFile; limit?: SizeLimit }>({
+    onSeveralFiles(files, picker) {
+      // Scanned pages are one document, not a batch.
+      if (picker === 'scanner') navigation.replace('scan', { files, limit: DEFAULT_LIMIT });
+      else setBatchFiles(files);
+    },
+  });
   const goalForm = useGoalForm(tool.route.limit);
   const [source] = tool.sources;
 
@@ -18,10 +30,15 @@ export function CompressScreen() {
     const goal = goalForm.submit();
     const operation = goal && (await chooseOperation(source, goal));
     if (!operation) return;
-    const limit = goal.mode === 'target' ? goal.limit : undefined;
+    const limit = getGoalLimit(goal);
     await tool.run(async (context) => ({ file: await operation(context), limit }));
   }
 
+  if (batchFiles) {
+    return (
+      <BatchFlow files={batchFiles} goalForm={goalForm} onClose={() => setBatchFiles(undefined)} />
+    );
+  }
   return (
     <ToolFlow
       tool={tool}
