@@ -57,7 +57,9 @@ function createAndroid10Downloads(files: FileService): DownloadsService {
   return {
     async exists(path) {
       const indexFile = getIndexFile(path);
-      const contentUri = indexFile.exists ? await indexFile.text() : '';
+      // A directory cannot be checked, so one that was ever saved to counts as existing.
+      if (!indexFile.exists) return files.exists(indexFile.uri);
+      const contentUri = await indexFile.text();
       return contentUri !== '' && files.exists(contentUri);
     },
 

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { removeAllSheets, SheetHost } from '@/components/ui/showSheet';
 import { showErrorSnackbar } from '@/components/ui/Snackbar';
 import { useServices } from '@/hooks/useServices';
+import { useStorageMaintenance } from '@/hooks/useStorageMaintenance';
 import { useSettingsStore } from '@/stores/settings';
 
 import { RootNavigator } from './RootNavigator';
@@ -15,6 +16,7 @@ export function AppContent() {
   useEffect(() => void changeLanguage(language), [language]);
   // The JavaScript runtime, and so the sheet store, can outlive the Android activity.
   useEffect(() => removeAllSheets, []);
+  useStorageMaintenance();
   return (
     <>
       <RootNavigator onReady={() => resumePendingTool(services).catch(showErrorSnackbar)} />

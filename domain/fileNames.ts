@@ -54,6 +54,11 @@ export function buildDatedStem(prefix: string, date = new Date()): string {
   return `${prefix}_${date.getFullYear()}-${month}-${day}`;
 }
 
+/** Ignores case and Unicode composition, as the Downloads file system does. */
+export function isSameName(first: string, second: string): boolean {
+  return first.normalize('NFC').toLowerCase() === second.normalize('NFC').toLowerCase();
+}
+
 /** Returns `name`, or the first of "name (2)", "name (3)" and so on that is not taken. */
 export async function getUniqueName(
   name: string,

@@ -48,7 +48,8 @@ export const fileRecordSchema = z.object({
   height: z.int().positive().optional(),
   cardType: z.string().optional(),
   isLocked: z.boolean().optional(),
-  sourceTool: toolIdSchema,
+  /** Absent for a recovered file. */
+  sourceTool: toolIdSchema.optional(),
   createdAt: z.iso.datetime(),
   deletedAt: z.iso.datetime().optional(),
 });

@@ -1,49 +1,51 @@
 import { getUniqueName } from '@/domain/fileNames';
-import { PDF_MIME, type OutputMime, type ResultFile } from '@/domain/files';
+import type { OutputMime, ResultFile, Source } from '@/domain/files';
 import type { FileRecord, Profile, ToolId } from '@/domain/records';
 import type { Services } from '@/services';
 import { createId } from '@/services/createId';
 import { fileRecords } from '@/stores/fileRecords';
 
-import type { OperationContext } from './context';
-import { getRecordUri, getThumbnailUri, LIBRARY_DIRECTORY_NAME } from './locations';
+import { createJobUri, type OperationContext } from './context';
+import { getUniqueLibraryName } from './libraryFiles';
+import {
+  buildRecordPath,
+  DOWNLOADS_DIRECTORY_NAME,
+  getRecordUri,
+  getThumbnailUri,
+} from './locations';
 import { renderPreview } from './renderPreview';
+import { withStorageLock } from './storageLock';
 
-const DOWNLOADS_DIRECTORY_NAME = 'Form Naap';
 const THUMBNAIL_SIDE_PX = 240;
+
+interface SaveOptions {
+  profile: Profile;
+  sourceTool: ToolId;
+}
 
 /** The path segments of a profile's directory below Downloads. */
 export function getDownloadsDirectory({ directoryName }: Profile): string[] {
   return directoryName ? [DOWNLOADS_DIRECTORY_NAME, directoryName] : [DOWNLOADS_DIRECTORY_NAME];
 }
 
-/** Compares case-insensitively, as the Downloads file system does. */
-export function isNameInLibrary(name: string, records: FileRecord[]): boolean {
-  const lowerCaseName = name.toLowerCase();
-  return records.some((record) => !record.deletedAt && record.name.toLowerCase() === lowerCaseName);
-}
-
-async function writeThumbnail(result: ResultFile, uri: string, context: OperationContext) {
-  const options = { pageIndex: 0, maxSidePx: THUMBNAIL_SIDE_PX };
-  const preview = await renderPreview(result, options, context);
-  await context.services.files.move(preview.uri, uri);
-}
-
-/** Writes the Library copy, then its record. A failure leaves neither. */
-export async function saveToLibrary(
-  result: ResultFile,
-  { profile, sourceTool }: { profile: Profile; sourceTool: ToolId },
+/** A row without a thumbnail shows an icon, so a failure here is not an error. */
+export async function writeThumbnail(
+  file: Source | ResultFile,
+  record: Pick<FileRecord, 'id'>,
   context: OperationContext,
-): Promise<FileRecord> {
+): Promise<void> {
   const { files } = context.services;
-  const { records } = fileRecords.useStore.getState();
-  const id = createId();
-  const record: FileRecord = {
-    id,
-    profileId: profile.id,
-    name: await getUniqueName(result.name, (name) => isNameInLibrary(name, records)),
-    uri: `${LIBRARY_DIRECTORY_NAME}/${id}.${result.mime === PDF_MIME ? 'pdf' : 'jpg'}`,
-    mime: result.mime,
+  await renderPreview(file, { pageIndex: 0, maxSidePx: THUMBNAIL_SIDE_PX }, context)
+    .then((preview) => files.move(preview.uri, getThumbnailUri(files, record)))
+    .catch(() => undefined);
+}
+
+async function createRecord(result: ResultFile, { profile, sourceTool }: SaveOptions) {
+  const identity = { id: createId(), profileId: profile.id, mime: result.mime };
+  return {
+    ...identity,
+    name: await getUniqueLibraryName(result.name, identity),
+    uri: buildRecordPath(identity),
     sizeBytes: result.sizeBytes,
     pageCount: result.pageCount,
     width: result.width,
@@ -52,20 +54,33 @@ export async function saveToLibrary(
     isLocked: result.password ? true : undefined,
     sourceTool,
     createdAt: new Date().toISOString(),
-  };
-  const recordUri = getRecordUri(files, record);
-  const thumbnailUri = getThumbnailUri(files, record);
-  try {
-    await files.copy(result.uri, recordUri);
-    // A row without a thumbnail shows an icon, so a failed render does not fail the save.
-    if (!record.isLocked)
-      await writeThumbnail(result, thumbnailUri, context).catch(() => undefined);
-    await fileRecords.put(record);
-  } catch (error) {
-    await Promise.allSettled([files.remove(recordUri), files.remove(thumbnailUri)]);
-    throw error;
-  }
-  return record;
+  } satisfies FileRecord;
+}
+
+/** Writes the Library copy, then its record. A failure leaves neither. */
+export function saveToLibrary(
+  result: ResultFile,
+  options: SaveOptions,
+  context: OperationContext,
+): Promise<FileRecord> {
+  const { files } = context.services;
+  return withStorageLock(async () => {
+    const record = await createRecord(result, options);
+    const recordUri = getRecordUri(files, record);
+    // A copy can be interrupted midway and a move cannot, so a Library file is always complete.
+    const temporaryUri = createJobUri(context, 'tmp');
+    try {
+      await files.copy(result.uri, temporaryUri);
+      await files.move(temporaryUri, recordUri);
+      if (!record.isLocked) await writeThumbnail(result, record, context);
+      await fileRecords.put(record);
+    } catch (error) {
+      const uris = [temporaryUri, recordUri, getThumbnailUri(files, record)];
+      await Promise.allSettled(uris.map((uri) => files.remove(uri)));
+      throw error;
+    }
+    return record;
+  });
 }
 
 /** Copies a file into `directory` below Downloads and returns its name there. Never overwrites. */

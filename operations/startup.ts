@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/records';
 import type { FileService } from '@/services/files';
-import { fileRecords } from '@/stores/fileRecords';
+import { loadProfileCollections } from '@/stores/profileCollections';
 import { findProfile, loadProfiles, useProfileStore } from '@/stores/profiles';
 import { loadSettings, useSettingsStore } from '@/stores/settings';
 
@@ -11,7 +11,9 @@ const OUTGOING_COPY_LIFETIME_MS = 24 * 60 * 60 * 1000;
 export async function loadStores(deviceLanguage: Language): Promise<void> {
   await Promise.all([loadSettings(deviceLanguage), loadProfiles()]);
   const { activeProfileId } = useSettingsStore.getState().settings;
-  await fileRecords.load(findProfile(useProfileStore.getState().profiles, activeProfileId).id);
+  await loadProfileCollections(
+    findProfile(useProfileStore.getState().profiles, activeProfileId).id,
+  );
 }
 
 /** Job directories of earlier runs, and expired copies for other apps. List before a tool opens. */

@@ -30,6 +30,7 @@ export interface FileService {
 
 /** The public Downloads directory. `path` is its sanitized segments below Downloads, name last. */
 export interface DownloadsService {
+  /** `path` names a file or a directory. */
   exists(path: string[]): Promise<boolean>;
   /** Rejects with `storagePermissionDenied` or `storageFull`. */
   save(sourceUri: string, path: string[], mime: OutputMime): Promise<void>;

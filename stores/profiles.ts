@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { DEFAULT_PROFILE_ID, profileSchema, type Profile } from '@/domain/records';
 
-import { listKeys, readRecords, writeRecord } from './storage';
+import { listKeys, readRecords, removeRecord, writeRecord } from './storage';
 
 const KEY_PREFIX = 'profile:';
 
@@ -35,6 +35,11 @@ export async function loadProfiles(): Promise<void> {
 export async function putProfile(profile: Profile): Promise<void> {
   await writeRecord(KEY_PREFIX + profile.id, profileSchema, profile);
   setProfiles([...useProfileStore.getState().profiles, profile]);
+}
+
+export async function removeProfile(profileId: string): Promise<void> {
+  await removeRecord(KEY_PREFIX + profileId);
+  setProfiles(useProfileStore.getState().profiles.filter((profile) => profile.id !== profileId));
 }
 
 /** Returns the default profile when `profileId` names none. */

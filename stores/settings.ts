@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { createSerialQueue } from '@/domain/createSerialQueue';
 import { DEFAULT_PROFILE_ID, settingsSchema, type Language, type Settings } from '@/domain/records';
 
 import { readRecords, writeRecord } from './storage';
@@ -14,7 +15,7 @@ const DEFAULT_SETTINGS: Settings = {
 /** `isFirstRun` is true until settings are stored for the first time. */
 export const useSettingsStore = create(() => ({ settings: DEFAULT_SETTINGS, isFirstRun: true }));
 
-let lastWrite: Promise<unknown> = Promise.resolve();
+const enqueueUpdate = createSerialQueue();
 
 export async function loadSettings(deviceLanguage: Language): Promise<void> {
   const [stored] = await readRecords([SETTINGS_KEY], settingsSchema);
@@ -26,11 +27,9 @@ export async function loadSettings(deviceLanguage: Language): Promise<void> {
 
 /** Updates run in call order, so that concurrent calls do not drop each other's `changes`. */
 export function updateSettings(changes: Partial<Settings>): Promise<void> {
-  const write = lastWrite.then(async () => {
+  return enqueueUpdate(async () => {
     const settings = { ...useSettingsStore.getState().settings, ...changes };
     await writeRecord(SETTINGS_KEY, settingsSchema, settings);
     useSettingsStore.setState({ settings, isFirstRun: false });
   });
-  lastWrite = write.catch(() => undefined);
-  return write;
 }

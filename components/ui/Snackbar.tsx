@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { getErrorCode } from '@/domain/errors';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { Column } from './Layout';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 
@@ -14,6 +15,8 @@ const ACTION_DURATION_MS = 7000;
 
 interface SnackbarContent {
   message: string;
+  /** A second line. `message` then stays on one line, with a middle ellipsis. */
+  detail?: string;
   action?: { label: string; onPress(): void };
 }
 
@@ -43,7 +46,7 @@ export function Snackbar({ bottom }: { bottom: number }) {
   const styles = useStyles();
   const content = useSnackbarStore((state) => state.content);
   if (!content) return null;
-  const { message, action } = content;
+  const { message, detail, action } = content;
   return (
     <Animated.View
       entering={FadeInDown}
@@ -51,9 +54,21 @@ export function Snackbar({ bottom }: { bottom: number }) {
       aria-live="polite"
       style={[styles.pill, { bottom }]}
     >
-      <Text variant="row" color="inverseText" numberOfLines={3} style={styles.message}>
-        {message}
-      </Text>
+      <Column fill style={styles.message}>
+        <Text
+          variant="row"
+          color="inverseText"
+          numberOfLines={detail ? 1 : 3}
+          ellipsizeMode={detail ? 'middle' : 'tail'}
+        >
+          {message}
+        </Text>
+        {detail && (
+          <Text variant="caption" color="inverseText">
+            {detail}
+          </Text>
+        )}
+      </Column>
       {action && (
         <SpringPressable
           style={styles.action}
@@ -84,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.sheet,
     backgroundColor: colors.inverse,
   },
-  message: { flex: 1, marginVertical: SPACING.sm },
+  message: { marginVertical: SPACING.sm },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -3,13 +3,13 @@ import { joinUri, type DownloadsService } from '@/services/files';
 
 import {
   DOWNLOADS_DIRECTORY,
-  findBlob,
   getFileName,
   readBlob,
   throwIfStorageFull,
   writeBlob,
 } from '../device/storage';
 import { getSwitches } from '../device/switches';
+import { files } from './files';
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
@@ -26,7 +26,7 @@ export async function downloadFile(uri: string): Promise<void> {
 }
 
 async function exists(path: string[]): Promise<boolean> {
-  return (await findBlob(joinUri(DOWNLOADS_DIRECTORY, ...path))) !== undefined;
+  return files.exists(joinUri(DOWNLOADS_DIRECTORY, ...path));
 }
 
 export const downloads: DownloadsService = {

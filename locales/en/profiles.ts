@@ -1,1 +1,31 @@
-export const profiles = {};
+export const profiles = {
+  title: 'Profiles',
+  subtitle: 'Separate files for each person',
+  hint: 'Filling forms for family or customers? Give each person a profile, and their files and kits stay apart.',
+  add: 'Add a profile',
+  addAndSwitch: 'Add',
+  name: 'Person’s name',
+  search: 'Search profiles',
+  noMatch: 'No profile has that name',
+  active: 'In use',
+  switched: 'Now using {{name}}',
+  defaultStays: 'The main profile can’t be deleted.',
+  renameHint: 'Files already in Downloads stay in their old folder.',
+  recoveredName: 'Recovered profile',
+  errors: {
+    empty: 'Type a name.',
+    tooLong: 'Keep the name to {{maximum}} characters.',
+    taken: 'A profile already has this name. Add a surname or a number.',
+  },
+  deletion: {
+    title: 'Delete {{name}}?',
+    withFiles_one: 'This profile has {{count}} file. Its copy in Downloads stays either way.',
+    withFiles_other: 'This profile has {{count}} files. Their copies in Downloads stay either way.',
+    withoutFiles:
+      'Its Library is empty. Its kits and recently deleted files go too. Copies in Downloads stay.',
+    move: 'Move the files to {{name}}',
+    deleteFiles: 'Delete the files for good',
+    confirm: 'Delete profile',
+    done: 'Deleted {{name}}',
+  },
+};

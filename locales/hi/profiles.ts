@@ -1,3 +1,33 @@
 import type { en } from '../en';
 
-export const profiles: typeof en.profiles = {};
+export const profiles: typeof en.profiles = {
+  title: 'प्रोफ़ाइल',
+  subtitle: 'हर व्यक्ति की फ़ाइलें अलग',
+  hint: 'परिवार या ग्राहकों के फ़ॉर्म भरते हैं? हर व्यक्ति की प्रोफ़ाइल बनाएँ, उनकी फ़ाइलें और किट अलग रहेंगी।',
+  add: 'प्रोफ़ाइल जोड़ें',
+  addAndSwitch: 'जोड़ें',
+  name: 'व्यक्ति का नाम',
+  search: 'प्रोफ़ाइल खोजें',
+  noMatch: 'इस नाम की कोई प्रोफ़ाइल नहीं',
+  active: 'चालू',
+  switched: 'चालू प्रोफ़ाइल: {{name}}',
+  defaultStays: 'मुख्य प्रोफ़ाइल हटाई नहीं जा सकती।',
+  renameHint: 'Downloads की पुरानी फ़ाइलें अपने पुराने फ़ोल्डर में ही रहेंगी।',
+  recoveredName: 'वापस मिली प्रोफ़ाइल',
+  errors: {
+    empty: 'नाम लिखें।',
+    tooLong: 'नाम {{maximum}} अक्षरों तक रखें।',
+    taken: 'इस नाम की प्रोफ़ाइल पहले से है। साथ में सरनेम या कोई अंक लिखें।',
+  },
+  deletion: {
+    title: '{{name}} की प्रोफ़ाइल हटाएँ?',
+    withFiles_one: 'इसमें {{count}} फ़ाइल है। Downloads की कॉपी हर हाल में बनी रहेगी।',
+    withFiles_other: 'इसमें {{count}} फ़ाइलें हैं। Downloads की कॉपियाँ हर हाल में बनी रहेंगी।',
+    withoutFiles:
+      'इसकी लाइब्रेरी खाली है। इसकी किट और हाल में हटाई गई फ़ाइलें भी मिट जाएँगी। Downloads की कॉपियाँ बनी रहेंगी।',
+    move: 'फ़ाइलें “{{name}}” में भेजें',
+    deleteFiles: 'फ़ाइलें हमेशा के लिए मिटाएँ',
+    confirm: 'प्रोफ़ाइल हटाएँ',
+    done: 'प्रोफ़ाइल हटा दी: {{name}}',
+  },
+};

@@ -1,0 +1,9 @@
+/** Returns a function that runs tasks one at a time, in call order. A task must not await another. */
+export function createSerialQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}

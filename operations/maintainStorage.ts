@@ -1,0 +1,66 @@
+import { t } from 'i18next';
+
+import { throwIfAborted } from '@/domain/errors';
+import { getUniqueName, isSameName } from '@/domain/fileNames';
+import { getDaysLeft } from '@/domain/trash';
+import type { DownloadsService, FileService } from '@/services/files';
+import type { ProfileRecord } from '@/stores/createProfileCollection';
+import { fileRecords } from '@/stores/fileRecords';
+import { loadProfileCollections, PROFILE_COLLECTIONS } from '@/stores/profileCollections';
+import { useProfileStore } from '@/stores/profiles';
+import { useSettingsStore } from '@/stores/settings';
+
+import type { OperationContext } from './context';
+import { moveToTrash, removeFileAndRecord } from './libraryFiles';
+import { getTrashUri } from './locations';
+import { completeInterruptedMoves, createProfile } from './profiles';
+import { recoverFiles } from './recoverFiles';
+import { withStorageLock } from './storageLock';
+
+/** Records read under one hold of the lock, which bounds how long a user's action waits. */
+const RECORD_BATCH_SIZE = 50;
+
+/** Recreates, under the same id, each profile that has records but whose own was quarantined. */
+async function recoverProfiles(downloads: DownloadsService): Promise<void> {
+  const entries = await Promise.all(PROFILE_COLLECTIONS.map((collection) => collection.listIds()));
+  for (const profileId of new Set(entries.flat().map((entry) => entry.profileId))) {
+    const { profiles } = useProfileStore.getState();
+    if (profiles.some((profile) => profile.id === profileId)) continue;
+    const name = await getUniqueName(t('profiles.recoveredName'), (candidate) =>
+      profiles.some((profile) => isSameName(profile.name, candidate)),
+    );
+    await createProfile(profileId, name, downloads);
+    if (useSettingsStore.getState().settings.activeProfileId === profileId) {
+      await loadProfileCollections(profileId);
+    }
+  }
+}
+
+/** Purges the expired files among `ids`, and completes their interrupted deletes and purges. */
+async function sweepDeletedFiles(ids: ProfileRecord[], files: FileService, nowMs: number) {
+  for (const record of await fileRecords.readByIds(ids)) {
+    if (!record.deletedAt) continue;
+    await moveToTrash(record, files);
+    const isExpired = getDaysLeft(record.deletedAt, nowMs) === 0;
+    if (isExpired || !(await files.exists(getTrashUri(files, record)))) {
+      await removeFileAndRecord(record, files);
+    }
+  }
+}
+
+/**
+ * Purges every profile's expired files, and repairs what an interrupted operation or an
+ * unreadable record left. Every step can be interrupted and repeated.
+ */
+export async function maintainStorage(context: OperationContext, nowMs: number): Promise<void> {
+  const { files, downloads } = context.services;
+  await withStorageLock(completeInterruptedMoves);
+  const ids = await fileRecords.listIds();
+  for (let start = 0; start < ids.length; start += RECORD_BATCH_SIZE) {
+    throwIfAborted(context.signal);
+    const batch = ids.slice(start, start + RECORD_BATCH_SIZE);
+    await withStorageLock(() => sweepDeletedFiles(batch, files, nowMs));
+  }
+  await withStorageLock(() => recoverProfiles(downloads));
+  await recoverFiles(context);
+}
