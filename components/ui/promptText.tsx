@@ -7,7 +7,10 @@ import { Sheet } from './Sheet';
 import { showSheet, type CloseSheet } from './showSheet';
 import { PasswordField, TextField, type TextFieldProps } from './TextField';
 
-interface TextPrompt extends Pick<TextFieldProps, 'label' | 'hint' | 'placeholder' | 'multiline'> {
+interface TextPrompt extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'placeholder' | 'multiline' | 'keyboardType'
+> {
   title: string;
   subtitle?: string;
   submitLabel: string;

@@ -1,1 +1,16 @@
-export const pageGrid = {};
+export const pageGrid = {
+  hint: 'Hold and drag a page to move it. Tap it for more.',
+  page: 'Page {{number}}',
+  rotate: 'Rotate page {{number}}',
+  delete: 'Delete page {{number}}',
+  deleted: 'Page {{number}} deleted',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  moveTo: 'Move to page number',
+  move: 'Move',
+  position: 'New page number (1–{{total}})',
+  positionInvalid: 'Type a number from 1 to {{total}}.',
+  selected: '{{selected}} of {{total}} selected',
+  selectAll: 'Select all',
+  selectNone: 'Clear all',
+};
