@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { SizeLimit } from '@/domain/compressGoal';
 import type { PickedFile } from '@/domain/files';
+import type { PhotoRule } from '@/domain/photoRule';
 import type { ToolId } from '@/domain/records';
 
 export interface ToolParams {
@@ -10,6 +11,8 @@ export interface ToolParams {
   files?: PickedFile[];
   /** The limit that the tool starts with. */
   limit?: SizeLimit;
+  /** For the photo tool: replaces its presets. */
+  photoRule?: PhotoRule;
   /** The kit slot that receives the saved result. */
   kitSlot?: { kitId: string; slotId: string };
 }

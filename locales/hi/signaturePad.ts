@@ -1,3 +1,11 @@
 import type { en } from '../en';
 
-export const signaturePad: typeof en.signaturePad = {};
+export const signaturePad: typeof en.signaturePad = {
+  label: 'हस्ताक्षर पैड',
+  placeholder: 'यहाँ उंगली से हस्ताक्षर करें',
+  clear: 'मिटाएँ',
+  ink: 'स्याही',
+  inks: { black: 'काली', blue: 'नीली' },
+  pen: 'पेन',
+  pens: { thin: 'पतला', medium: 'मध्यम', thick: 'मोटा' },
+};
