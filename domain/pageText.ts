@@ -39,7 +39,7 @@ const MAX_UNMAPPED_FRACTION = 0.05;
 
 /** Accented letters and symbols of Latin-1. No language is made mostly of these. */
 const LATIN_1_CHARACTER = /[\u00a1-\u00ff]/g;
-const MAX_LATIN_1_FRACTION = 0.4;
+const MAX_LATIN_1_FRACTION = 0.5;
 
 const CONSONANT = '\u0915-\u0939\u0958-\u095f';
 const NUKTA = '\u093c';

@@ -1,8 +1,9 @@
-import { getCachedDocument } from '../document/documentCache';
+import type { PageText } from '@/domain/pageText';
+
 import type { JobContext } from '../jobContext';
-import { withPage } from '../pdfium/document';
+import { withDocument, withPage } from '../pdfium/document';
 import { getPdfium, readNumbers, viewHeap, withBuffer, WORD_BYTES } from '../pdfium/runtime';
-import type { JobParams, JobResult } from '../protocol';
+import type { JobParams } from '../protocol';
 
 const FPDF_PAGEOBJ_IMAGE = 3;
 const FPDF_PAGEOBJ_FORM = 5;
@@ -17,21 +18,25 @@ const LINE_END_HYPHEN = /[\u0002\ufffe]/g;
 export async function extractText(
   { input, pageIndex }: JobParams<'extractText'>,
   context: JobContext,
-): Promise<JobResult<'extractText'>> {
+): Promise<PageText> {
+  return withDocument(await context.readFile(input.uri), input.password, (document) =>
+    withPage(document, pageIndex, readPageText),
+  );
+}
+
+function readPageText(pageHandle: number): PageText {
   const api = getPdfium();
-  return withPage(await getCachedDocument(input, context), pageIndex, (pageHandle) => {
-    const textPage = api.FPDFText_LoadPage(pageHandle);
-    try {
-      const characterCount = Math.max(0, api.FPDFText_CountChars(textPage));
-      return {
-        text: readText(textPage, characterCount),
-        fontNames: readFontNames(textPage, characterCount),
-        imageCoverage: measureImageCoverage(pageHandle),
-      };
-    } finally {
-      api.FPDFText_ClosePage(textPage);
-    }
-  });
+  const textPage = api.FPDFText_LoadPage(pageHandle);
+  try {
+    const characterCount = Math.max(0, api.FPDFText_CountChars(textPage));
+    return {
+      text: readText(textPage, characterCount),
+      fontNames: readFontNames(textPage, characterCount),
+      imageCoverage: measureImageCoverage(pageHandle),
+    };
+  } finally {
+    api.FPDFText_ClosePage(textPage);
+  }
 }
 
 function readText(textPage: number, characterCount: number): string {

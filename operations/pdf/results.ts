@@ -1,15 +1,18 @@
 import { buildFileName, splitFileName } from '@/domain/fileNames';
 import { PDF_MIME } from '@/domain/files';
-import type { OutputMime, PdfSource, ResultNotice, Source } from '@/domain/files';
+import type { PdfSource, ResultNotice, Source } from '@/domain/files';
 import type { PdfInput } from '@/engine/protocol/documentJobs';
+
+const STALE_SUFFIX = /_(locked|unlocked|\d+KB)$/;
 
 export function getPdfInput({ uri, password }: PdfSource): PdfInput {
   return { uri, password };
 }
 
-/** Returns a name such as Marksheet_signed.pdf. */
-export function buildResultName(source: Source, suffix: string, mime: OutputMime = PDF_MIME) {
-  return buildFileName(`${splitFileName(source.name).stem}_${suffix}`, mime);
+/** Returns a name such as Marksheet_signed.pdf. It replaces a suffix that would be false. */
+export function buildResultName(source: Source, suffix: string): string {
+  const stem = splitFileName(source.name).stem.replace(STALE_SUFFIX, '');
+  return buildFileName(`${stem}_${suffix}`, PDF_MIME);
 }
 
 /** What a result made from `sources` no longer has. */
