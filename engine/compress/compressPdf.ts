@@ -1,7 +1,13 @@
-import { type CompressGoal, getFitStatus, getTargetRange } from '@/domain/compressGoal';
+import {
+  type CompressGoal,
+  getFitStatus,
+  getTargetRange,
+  type SizeLimit,
+} from '@/domain/compressGoal';
 import type { ResultNotice } from '@/domain/files';
 import { isInTargetRange } from '@/domain/sizeSearch';
 
+import { assertContentsDecode } from '../document/assertContentsDecode';
 import { loadOpenPdf } from '../document/loadPdf';
 import { removeSignatures } from '../document/removeSignatures';
 import type { JobControl } from '../jobContext';
@@ -21,12 +27,15 @@ export interface CompressedPdf {
   notices: ResultNotice[];
 }
 
+/** Without the margin for a 1,000-byte KB, which is worth less than a signature. */
+function isWithinLimit(sizeBytes: number, limit: SizeLimit): boolean {
+  const fits = getFitStatus(sizeBytes, limit.maxKB).status === 'fits';
+  return fits && sizeBytes >= getTargetRange(limit).minBytes;
+}
+
 function meetsGoal(sizeBytes: number, goal: CompressGoal, isSigned: boolean): boolean {
   if (goal.mode === 'level') return false;
-  // A signature is worth more than the minimum, or the margin for a 1,000-byte KB.
-  return isSigned
-    ? getFitStatus(sizeBytes, goal.limit.maxKB).status === 'fits'
-    : isInTargetRange(sizeBytes, goal.limit);
+  return isSigned ? isWithinLimit(sizeBytes, goal.limit) : isInTargetRange(sizeBytes, goal.limit);
 }
 
 /** Returns a PDF that meets `goal`, or else the smallest readable one. Throws as `loadPdf` does. */
@@ -47,7 +56,9 @@ export function compressPdf(
     if (canKeepInput && meetsGoal(inputBytes.length, goal, isSigned)) return keptInput;
 
     const pdf = await loadOpenPdf(inputBytes, document);
+    assertContentsDecode(pdf);
     removeSignatures(pdf);
+    control.reportProgress({ stage: 'compressing', fraction: 0 });
     const { bytes, isRasterized } = await shrinkPdf({ pdf, document }, goal, control);
 
     const minBytes = goal.mode === 'target' ? getTargetRange(goal.limit).minBytes : 0;

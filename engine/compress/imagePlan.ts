@@ -11,8 +11,8 @@ import { type EncodedRaster, getImageEntries, type Raster, type RasterPlan } fro
 
 /** A smaller image saves little, and is often a QR code or a logo that must stay sharp. */
 const MIN_IMAGE_BYTES = 3000;
-/** Holds two 300 DPI A4 pages. An image beyond it is decoded again for each pass. */
-const DECODE_CACHE_BYTES = 72_000_000;
+/** Holds a 12 MP photo. An image beyond it is decoded again for each pass. */
+const DECODE_CACHE_BYTES = 50_000_000;
 const MAX_JPEG_SIDE_PX = 65_500;
 
 function getSizeAtDpi({ sizePx, displayedSizePt }: PdfImage, dpi: number): Size {

@@ -24,15 +24,15 @@ function stripEmbeddedJpeg(jpeg: Uint8Array): Uint8Array | null {
   }
 }
 
-/** Removes EXIF, which may hold a location, and any ASCII or Flate layer around the JPEG. */
+/** Removes EXIF, which may hold a location, and any ASCII layer around the JPEG. */
 function cleanJpegStream(stream: PDFRawStream, filterNames: string[]): PDFRawStream {
   const jpegIndex = filterNames.length - 1;
   const jpeg = jpegIndex === 0 ? stream.contents : decodeStream(stream, jpegIndex);
   const strippedJpeg = jpeg && stripEmbeddedJpeg(jpeg);
   if (!strippedJpeg) return stream;
-  // A Flate layer can be worth keeping: it compresses the blank areas of a scan.
-  const isFlateWrapped = filterNames.includes('FlateDecode');
-  if (isFlateWrapped && strippedJpeg.length === jpeg.length) return stream;
+  // A Flate layer is worth keeping: it compresses the blank areas of a scan.
+  const hasAsciiLayer = filterNames.some((name) => name.startsWith('ASCII'));
+  if (strippedJpeg.length === jpeg.length && !hasAsciiLayer) return stream;
 
   const cleaned = replaceContents(stream, strippedJpeg, 'DCTDecode');
   const parameters = getList(stream.dict, 'DecodeParms')[jpegIndex];

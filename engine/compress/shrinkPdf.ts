@@ -7,7 +7,7 @@ import {
   type SizeLimit,
 } from '@/domain/compressGoal';
 
-import { savePdf } from '../document/savePdf';
+import { estimateSavedBytes, savePdf } from '../document/savePdf';
 import { type JobControl, scaleControl } from '../jobContext';
 import { getPageSizes, type PdfiumDocument } from '../pdfium/document';
 import { createImagePlan } from './imagePlan';
@@ -59,13 +59,15 @@ export async function shrinkPdf(
   control: JobControl,
 ): Promise<ShrunkPdf> {
   await optimizeLosslessly(pdf, control);
-  const losslessBytes = await savePdf(pdf);
-  if (goal.mode === 'target' && losslessBytes.length <= getTargetRange(goal.limit).maxBytes) {
-    return { bytes: losslessBytes, isRasterized: false };
+  const losslessByteCount = await estimateSavedBytes(pdf);
+  const maxBytes = goal.mode === 'target' ? getTargetRange(goal.limit).maxBytes : 0;
+  if (losslessByteCount <= maxBytes) {
+    const bytes = await savePdf(pdf);
+    if (bytes.length <= maxBytes) return { bytes, isRasterized: false };
   }
 
   const images = await listPdfImages(pdf, getPageSizes(document), control);
-  const plan = createImagePlan(pdf, images, losslessBytes.length);
+  const plan = createImagePlan(pdf, images, losslessByteCount);
   if (goal.mode === 'level') {
     const levelControl = scaleControl(control, IMAGES_PROGRESS, 1);
     const bytes = await buildWithSetting(plan, LEVEL_SETTINGS[goal.level], levelControl);

@@ -32,7 +32,7 @@ export function createNodeJobContext({ signal, onProgress }: EngineRunOptions = 
   return {
     async readFile(uri) {
       try {
-        // pdf-lib relies on Uint8Array.slice making a copy, which Buffer.slice does not.
+        // A plain Uint8Array, as in the page: Buffer.slice returns a view and not a copy.
         const { buffer, byteOffset, length } = await readFile(fileURLToPath(uri));
         return new Uint8Array(buffer, byteOffset, length);
       } catch (cause) {
