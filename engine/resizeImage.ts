@@ -20,7 +20,7 @@ interface Kernel {
 
 function createKernel(sourceLength: number, targetLength: number): Kernel {
   const ratio = sourceLength / targetLength;
-  const tapCount = Math.min(sourceLength, Math.ceil(ratio) + 1);
+  const tapCount = Math.min(sourceLength, Number.isInteger(ratio) ? ratio : Math.ceil(ratio) + 1);
   const firstIndexes = new Int32Array(targetLength);
   const weights = new Int32Array(targetLength * tapCount);
   for (let index = 0; index < targetLength; index++) {
@@ -63,39 +63,61 @@ function averagePixels(
   );
 }
 
-function averageRows(source: Int32Array, kernel: Kernel, y: number, row: Int32Array): void {
+/** Sets `row`, from `startX` up to `endX`, to the mean of the source rows under target row `y`. */
+function averageRows(
+  source: Int32Array,
+  kernel: Kernel,
+  y: number,
+  row: Int32Array,
+  startX: number,
+  endX: number,
+): void {
   const { tapCount, firstIndexes, weights } = kernel;
-  const offset = firstIndexes[y] * row.length;
-  for (let x = 0; x < row.length; x++) {
-    row[x] = averagePixels(source, offset + x, row.length, weights, y * tapCount, tapCount);
+  const stride = row.length;
+  const offset = firstIndexes[y] * stride;
+  for (let x = startX; x < endX; x++) {
+    row[x] = averagePixels(source, offset + x, stride, weights, y * tapCount, tapCount);
   }
 }
 
-function averageColumns(row: Int32Array, kernel: Kernel, targetRow: Int32Array): void {
+/** Fills `targetRow` with the target columns that start at `startX`. */
+function averageColumns(
+  row: Int32Array,
+  kernel: Kernel,
+  startX: number,
+  targetRow: Int32Array,
+): void {
   const { tapCount, firstIndexes, weights } = kernel;
-  for (let x = 0; x < targetRow.length; x++) {
-    targetRow[x] = averagePixels(row, firstIndexes[x], 1, weights, x * tapCount, tapCount);
+  for (let x = startX; x < startX + targetRow.length; x++) {
+    targetRow[x - startX] = averagePixels(row, firstIndexes[x], 1, weights, x * tapCount, tapCount);
   }
 }
 
-/** The rows `rowIndexes` of `source` resized to `size`, joined into one image. */
-export function resizeRows(source: RgbaImage, size: Size, rowIndexes: number[]): RgbaImage {
-  const { width } = size;
-  const target = createRgbaImage({ width, height: rowIndexes.length });
+/** From each row `y` of `source` resized to `size`, the `width` pixels from `getStartX(y)` on. */
+export function resizeRowSpans(
+  source: RgbaImage,
+  size: Size,
+  width: number,
+  getStartX: (y: number) => number,
+): RgbaImage {
+  const target = createRgbaImage({ width, height: size.height });
   const sourcePixels = viewPixels(source);
   const targetPixels = viewPixels(target);
   const rowKernel = createKernel(source.height, size.height);
-  const columnKernel = createKernel(source.width, width);
+  const columnKernel = createKernel(source.width, size.width);
+  const { firstIndexes, tapCount } = columnKernel;
   const row = new Int32Array(source.width);
-  rowIndexes.forEach((y, index) => {
-    averageRows(sourcePixels, rowKernel, y, row);
-    averageColumns(row, columnKernel, targetPixels.subarray(index * width, (index + 1) * width));
-  });
+  for (let y = 0; y < size.height; y++) {
+    const startX = getStartX(y);
+    const sourceEndX = firstIndexes[startX + width - 1] + tapCount;
+    averageRows(sourcePixels, rowKernel, y, row, firstIndexes[startX], sourceEndX);
+    averageColumns(row, columnKernel, startX, targetPixels.subarray(y * width, (y + 1) * width));
+  }
   return target;
 }
 
 /** Resizes an opaque image by area averaging. Returns `source` itself if it has that size. */
 export function resizeImage(source: RgbaImage, size: Size): RgbaImage {
   if (size.width === source.width && size.height === source.height) return source;
-  return resizeRows(source, size, [...Array(size.height).keys()]);
+  return resizeRowSpans(source, size, size.width, () => 0);
 }

@@ -1,9 +1,10 @@
-import { clamp, type Size } from '@/domain/geometry';
+import type { Size } from '@/domain/geometry';
 
 import { encodeJpeg } from '../jpeg/encodeJpeg';
-import { resizeImage, resizeRows } from '../resizeImage';
+import { resizeImage } from '../resizeImage';
 import { RGBA_CHANNEL_COUNT, type RgbaImage } from '../rgbaImage';
 import type { RasterSetting } from './rasterSettings';
+import { resizeSample } from './resizeSample';
 
 /** An image or a page that can be written as a JPEG at any resolution. */
 export interface Raster {
@@ -31,11 +32,6 @@ export interface RasterPlan {
 /** The largest difference between channels that is not visible as colour. */
 const GRAY_TOLERANCE = 4;
 
-/** One row of 4:2:0 JPEG blocks, so a band is coded as it is in the whole image. */
-const BAND_HEIGHT_PX = 16;
-const MIN_SAMPLED_BAND_COUNT = 16;
-const MAX_BAND_STEP = 7;
-
 function isGrayImage({ data }: RgbaImage): boolean {
   for (let offset = 0; offset < data.length; offset += RGBA_CHANNEL_COUNT) {
     const green = data[offset + 1];
@@ -60,7 +56,7 @@ export async function encodeRaster(
   return pixels && encodePixels(resizeImage(pixels, sizePx), quality);
 }
 
-/** Predicts the size of `encodeRaster` from evenly spaced bands, at a fraction of its cost. */
+/** Predicts the size of `encodeRaster` from a sample of its pixels. */
 export async function sampleRasterBytes(
   raster: Raster,
   { dpi, quality }: RasterSetting,
@@ -69,13 +65,9 @@ export async function sampleRasterBytes(
   const pixels = await raster.getPixels(sizePx);
   if (!pixels) return raster.currentBytes;
 
-  const bandCount = Math.ceil(sizePx.height / BAND_HEIGHT_PX);
-  const bandStep = clamp(Math.floor(bandCount / MIN_SAMPLED_BAND_COUNT), 1, MAX_BAND_STEP);
-  const rowIndexes = [...Array(sizePx.height).keys()].filter(
-    (y) => Math.floor(y / BAND_HEIGHT_PX) % bandStep === Math.floor(bandStep / 2),
-  );
-  const { jpeg } = await encodePixels(resizeRows(pixels, sizePx, rowIndexes), quality);
-  return (jpeg.length * sizePx.height) / rowIndexes.length;
+  const sample = resizeSample(pixels, sizePx);
+  const { jpeg } = await encodePixels(sample, quality);
+  return (jpeg.length * sizePx.width) / sample.width;
 }
 
 /** The entries of an image XObject's dictionary that describe `encoded`. */

@@ -10,7 +10,7 @@ import {
   sampleRasterBytes,
 } from './rasterPlan';
 import {
-  estimateJpegBytes,
+  estimateScanBytes,
   type RasterSetting,
   SEARCH_SETTINGS,
   SETTINGS_FOR_MINIMUM,
@@ -30,7 +30,7 @@ function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
 }
 
 function estimateRasterBytes(raster: Raster, { dpi, quality }: RasterSetting): number {
-  return estimateJpegBytes(raster.getSizePx(dpi), quality);
+  return estimateScanBytes(raster.getSizePx(dpi), quality);
 }
 
 function createEstimate({ rasters, fixedBytes }: RasterPlan, calibration: number): SizeEstimate {

@@ -15,13 +15,13 @@ export const LEVEL_SETTINGS: Record<CompressLevel, RasterSetting> = {
 
 /**
  * The path of the search, from the smallest readable result to top quality. Print stays readable
- * longer at a low quality than at a low resolution, so the resolution rises first.
+ * longer at a low quality than at a low resolution, so the resolution rises first, to 150 DPI.
  */
 const SEARCH_PATH: RasterSetting[] = [
   { dpi: 72, quality: 30 },
   { dpi: 110, quality: 32 },
   { dpi: 150, quality: 40 },
-  { dpi: 200, quality: 55 },
+  { dpi: 150, quality: 70 },
   { dpi: 200, quality: 75 },
   { dpi: 300, quality: 85 },
   { dpi: 300, quality: 95 },
@@ -57,7 +57,7 @@ const SIZE_FACTOR = 65;
 const MIN_QUANTIZATION_PERCENT = 4;
 
 /** The size of a typical scanned page as a JPEG. Measured sizes calibrate it for each file. */
-export function estimateJpegBytes({ width, height }: Size, quality: number): number {
+export function estimateScanBytes({ width, height }: Size, quality: number): number {
   // libjpeg's scaling of its quantization tables.
   const quantizationPercent = quality < 50 ? 5000 / quality : 200 - 2 * quality;
   const precision = 1 / (quantizationPercent + MIN_QUANTIZATION_PERCENT);

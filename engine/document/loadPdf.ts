@@ -7,10 +7,15 @@ import { getPdfium } from '../pdfium/runtime';
 import { saveDecrypted } from '../pdfium/save';
 import { findReachableObjects } from './objectGraph';
 
+/** pdf-lib slices each stream out of the file. As with a Node Buffer, a slice of this is a view. */
+function shareSlices(bytes: Uint8Array): Uint8Array {
+  return Object.assign(bytes.subarray(), { slice: bytes.subarray });
+}
+
 /** Null if pdf-lib rejects the syntax, or reads a page count other than `pageCount`. */
 async function parsePdf(bytes: Uint8Array, pageCount: number): Promise<PDFDocument | null> {
   try {
-    const pdf = await PDFDocument.load(bytes, {
+    const pdf = await PDFDocument.load(shareSlices(bytes), {
       // Any other speed waits on setTimeout, which a hidden page throttles.
       parseSpeed: ParseSpeeds.Fastest,
       throwOnInvalidObject: true,
