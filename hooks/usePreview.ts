@@ -1,14 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { ResultFile, Source } from '@/domain/files';
 import type { Size } from '@/domain/geometry';
-import type { OperationContext } from '@/operations/context';
-import { createJobDirectoryUri } from '@/operations/locations';
-import { renderPreview } from '@/operations/renderPreview';
+import { acquirePreview, getPreviewKey, type PreviewRequest } from '@/operations/previewCache';
 
 import { useServices } from './useServices';
 
-export type PreviewFile = Source | ResultFile;
+export type PreviewFile = PreviewRequest['file'];
 
 export type PreviewState =
   { status: 'loading' } | { status: 'failed' } | ({ status: 'ready'; uri: string } & Size);
@@ -17,27 +14,22 @@ export type PreviewState =
 export function usePreview(file: PreviewFile, pageIndex: number, maxSidePx: number): PreviewState {
   const services = useServices();
   const [rendered, setRendered] = useState<{ key: string; state: PreviewState }>();
-  const key = `${file.uri}#${pageIndex}@${maxSidePx}`;
-  const renderPage = useEffectEvent((context: OperationContext) =>
-    renderPreview(file, { pageIndex, maxSidePx }, context),
-  );
+  const key = getPreviewKey({ file, pageIndex, maxSidePx });
+  const acquire = useEffectEvent(() => acquirePreview({ file, pageIndex, maxSidePx }, services));
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const jobDirectory = createJobDirectoryUri(services.files);
-    const rendering = renderPage({ services, jobDirectory, signal, onProgress: () => undefined })
-      .then((preview): PreviewState => ({ status: 'ready', ...preview }))
-      .catch((): PreviewState => ({ status: 'failed' }))
-      .then((state) => {
-        if (!signal.aborted) setRendered({ key, state });
-      });
+    const { preview, release } = acquire();
+    let isCurrent = true;
+    preview.then(
+      (image) => isCurrent && setRendered({ key, state: { status: 'ready', ...image } }),
+      () => isCurrent && setRendered({ key, state: { status: 'failed' } }),
+    );
     return () => {
-      controller.abort();
+      isCurrent = false;
       setRendered(undefined);
-      rendering.then(() => services.files.remove(jobDirectory)).catch(() => undefined);
+      release();
     };
-  }, [key, services]);
+  }, [key]);
 
   return rendered?.key === key ? rendered.state : { status: 'loading' };
 }

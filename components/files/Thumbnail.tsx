@@ -36,6 +36,7 @@ export function Thumbnail({
         <Image
           source={{ uri }}
           contentFit={contentFit}
+          contentPosition={contentFit === 'cover' ? 'top center' : 'center'}
           cachePolicy="memory"
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

@@ -45,7 +45,7 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
           fill
           variant="secondary"
           icon="share-variant-outline"
-          label={t('common.share')}
+          label={t(results.length > 1 ? 'result.shareAll' : 'common.share')}
           isBusy={busyAction === 'sheet'}
           onPress={() => actions.share('sheet')}
         />

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
@@ -39,6 +40,7 @@ function FullScreenPreview({
       <GestureHandlerRootView
         style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
+        <StatusBar style="light" />
         <Row style={styles.bar}>
           <IconButton
             icon="close"

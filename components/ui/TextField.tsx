@@ -30,7 +30,6 @@ export function TextField(props: TextFieldProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getFontStyle('input', props.value || props.placeholder || '');
-  const message = error ?? hint;
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   // Focus scrolls the field into view, so that an error below the fold is seen.
   useEffect(() => {
@@ -63,13 +62,14 @@ export function TextField(props: TextFieldProps) {
         </View>
         {sibling}
       </Row>
-      {message && (
-        <Text
-          variant="caption"
-          color={error ? 'error' : 'secondaryText'}
-          role={error ? 'alert' : undefined}
-        >
-          {message}
+      {error && (
+        <Text variant="caption" color="error" role="alert">
+          {error}
+        </Text>
+      )}
+      {hint && (
+        <Text variant="caption" color="secondaryText">
+          {hint}
         </Text>
       )}
     </Column>

@@ -17,6 +17,7 @@ export const result = {
   useInToolHint: 'Carry on without saving first',
   save_one: 'Save',
   save_other: 'Save all {{count}}',
+  shareAll: 'Share all',
   saveAnyway: 'Save anyway',
   saved: 'Saved in your Library and in',
   savingFor: 'Saving for {{name}}',

@@ -19,6 +19,7 @@ export const result: typeof en.result = {
   useInToolHint: 'बिना सेव किए आगे का काम करें',
   save_one: 'सेव करें',
   save_other: 'सभी {{count}} सेव करें',
+  shareAll: 'सभी शेयर करें',
   saveAnyway: 'फिर भी सेव करें',
   saved: 'लाइब्रेरी में और यहाँ सेव हुई',
   savingFor: '{{name}} के लिए सेव होगी',
