@@ -3,13 +3,13 @@ import { AppError } from '@/domain/errors';
 import { buildFileName } from '@/domain/fileNames';
 import { PDF_MIME, type ResultFile } from '@/domain/files';
 import { MAX_PAGE_COUNT } from '@/domain/inputLimits';
-import { scaleProgress } from '@/domain/progress';
+import { isInTargetRange } from '@/domain/sizeSearch';
 import { getImagePageLayout, type ImagePageSize, type SourcePage } from '@/domain/sourcePages';
 import type { PdfInput } from '@/engine/protocol/documentJobs';
 import type { OutputPage } from '@/engine/protocol/editJobs';
 
 import { createJobUri, type OperationContext } from '../context';
-import { startItem } from './itemContext';
+import { scaleContext, startItem } from './itemContext';
 import { MAX_PAGE_IMAGE_BYTES, MAX_PAGE_SIDE_PX, prepareImage } from './prepareImage';
 import { getPdfInput, listLossNotices } from './results';
 
@@ -20,7 +20,7 @@ const MAX_TOTAL_IMAGE_BYTES = 60 * 1024 * 1024;
 const IMAGE_PROGRESS = 0.8;
 
 /** The part of a job with a size limit that is done when compression starts. */
-const ASSEMBLY_PROGRESS = 0.3;
+export const ASSEMBLY_PROGRESS = 0.3;
 
 export interface WriteOptions {
   /** With or without its extension. */
@@ -85,35 +85,42 @@ export async function writePdf(
   { name, limit }: WriteOptions,
   context: OperationContext,
 ): Promise<ResultFile> {
-  const { engine, files } = context.services;
   const uri = createJobUri(context, 'pdf');
-  const file = {
-    name: buildFileName(name, PDF_MIME),
-    mime: PDF_MIME,
-    pageCount: pages.length,
-  } as const;
   const { signal, onProgress } = scaleContext(context, 0, limit ? ASSEMBLY_PROGRESS : 1);
-  const [{ sizeBytes }] = await engine.run(
+  const [{ sizeBytes }] = await context.services.engine.run(
     'assemblePdf',
     { inputs, outputs: [{ uri, pages }] },
     { signal, onProgress },
   );
-  if (!limit) return { ...file, uri, sizeBytes, notices: [] };
-
-  try {
-    const outputUri = createJobUri(context, 'pdf');
-    const compressed = await engine.run(
-      'compressPdf',
-      { input: { uri }, goal: { mode: 'target', limit }, outputUri },
-      { signal, onProgress: scaleProgress(context.onProgress, ASSEMBLY_PROGRESS, 1) },
-    );
-    const notices = compressed.notices.filter((notice) => notice !== 'unchanged');
-    return { ...file, uri: outputUri, sizeBytes: compressed.sizeBytes, notices };
-  } finally {
-    await files.remove(uri);
-  }
+  const file: ResultFile = {
+    uri,
+    name: buildFileName(name, PDF_MIME),
+    mime: PDF_MIME,
+    sizeBytes,
+    pageCount: pages.length,
+    notices: [],
+  };
+  return limit ? fitToLimit(file, limit, scaleContext(context, ASSEMBLY_PROGRESS, 1)) : file;
 }
 
-function scaleContext(context: OperationContext, start: number, end: number): OperationContext {
-  return { ...context, onProgress: scaleProgress(context.onProgress, start, end) };
+/** Replaces a PDF that was just assembled with its compressed copy. */
+export async function fitToLimit(
+  file: ResultFile,
+  limit: SizeLimit,
+  context: OperationContext,
+): Promise<ResultFile> {
+  if (isInTargetRange(file.sizeBytes, limit)) return file;
+  const { services, signal, onProgress } = context;
+  try {
+    const outputUri = createJobUri(context, 'pdf');
+    const { sizeBytes, notices } = await services.engine.run(
+      'compressPdf',
+      { input: { uri: file.uri }, goal: { mode: 'target', limit }, outputUri },
+      { signal, onProgress },
+    );
+    const newNotices = notices.filter((notice) => notice !== 'unchanged');
+    return { ...file, uri: outputUri, sizeBytes, notices: [...file.notices, ...newNotices] };
+  } finally {
+    await services.files.remove(file.uri);
+  }
 }

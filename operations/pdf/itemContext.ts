@@ -1,7 +1,16 @@
 import { throwIfAborted } from '@/domain/errors';
-import type { JobProgress } from '@/domain/progress';
+import { scaleProgress, type JobProgress } from '@/domain/progress';
 
 import type { OperationContext } from '../context';
+
+/** The context of one step that covers the interval `start` to `end` of its job's progress. */
+export function scaleContext(
+  context: OperationContext,
+  start: number,
+  end: number,
+): OperationContext {
+  return { ...context, onProgress: scaleProgress(context.onProgress, start, end) };
+}
 
 /** Reports the start of `item`, and returns a context whose progress covers that item alone. */
 export function startItem(

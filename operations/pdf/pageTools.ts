@@ -1,17 +1,22 @@
 import type { SizeLimit } from '@/domain/compressGoal';
 import { PDF_MIME } from '@/domain/files';
-import type { ImageSource, PdfSource, ResultFile, Source } from '@/domain/files';
+import type { PdfSource, ResultFile, Source } from '@/domain/files';
 import { formatPageRange, listPageIndexes, type PageRange } from '@/domain/pageRanges';
 import { listSourcePages, type ImagePageSize, type SourcePage } from '@/domain/sourcePages';
 import type { CopiedPage } from '@/engine/protocol/editJobs';
 
 import { createJobUri, type OperationContext } from '../context';
-import { assemblePages } from './assemblePages';
+import { assemblePages, ASSEMBLY_PROGRESS, fitToLimit } from './assemblePages';
+import { scaleContext, startItem } from './itemContext';
 import { buildResultName, getPdfInput, listLossNotices } from './results';
+
+interface LimitOption {
+  limit?: SizeLimit;
+}
 
 export function mergeSources(
   sources: Source[],
-  { limit }: { limit?: SizeLimit },
+  { limit }: LimitOption,
   context: OperationContext,
 ): Promise<ResultFile> {
   const pages = sources.flatMap((source) => listSourcePages(source));
@@ -19,25 +24,51 @@ export function mergeSources(
 }
 
 export function convertImagesToPdf(
-  images: ImageSource[],
-  { pageSize, limit }: { pageSize: ImagePageSize; limit?: SizeLimit },
+  pages: SourcePage[],
+  { pageSize, limit }: LimitOption & { pageSize: ImagePageSize },
   context: OperationContext,
 ): Promise<ResultFile> {
-  const pages = images.flatMap((image) => listSourcePages(image));
-  return assemblePages(pages, { name: images[0].name, imagePageSize: pageSize, limit }, context);
+  const { name } = pages[0].source;
+  return assemblePages(pages, { name, imagePageSize: pageSize, limit }, context);
 }
 
 /** `pages` are the pages that remain, in their new order. */
-export function organizePages(pages: SourcePage[], context: OperationContext): Promise<ResultFile> {
-  return assemblePages(pages, { name: buildResultName(pages[0].source, 'organized') }, context);
+export function organizePages(
+  pages: SourcePage[],
+  { limit }: LimitOption,
+  context: OperationContext,
+): Promise<ResultFile> {
+  const name = buildResultName(pages[0].source, 'organized');
+  return assemblePages(pages, { name, limit }, context);
 }
 
-export function extractPages(pages: SourcePage[], context: OperationContext): Promise<ResultFile> {
-  return assemblePages(pages, { name: buildResultName(pages[0].source, 'extracted') }, context);
+export function extractPages(
+  pages: SourcePage[],
+  { limit }: LimitOption,
+  context: OperationContext,
+): Promise<ResultFile> {
+  const name = buildResultName(pages[0].source, 'extracted');
+  return assemblePages(pages, { name, limit }, context);
 }
 
-/** Writes one PDF for each range. */
+/** Writes one PDF for each range. `limit` applies to each. */
 export async function splitPdf(
+  source: PdfSource,
+  { ranges, limit }: LimitOption & { ranges: PageRange[] },
+  context: OperationContext,
+): Promise<ResultFile[]> {
+  if (!limit) return writeParts(source, ranges, context);
+  const parts = await writeParts(source, ranges, scaleContext(context, 0, ASSEMBLY_PROGRESS));
+  const compressContext = scaleContext(context, ASSEMBLY_PROGRESS, 1);
+  const results: ResultFile[] = [];
+  for (const [index, part] of parts.entries()) {
+    const item = { unit: 'file', number: index + 1, count: parts.length } as const;
+    results.push(await fitToLimit(part, limit, startItem(compressContext, item)));
+  }
+  return results;
+}
+
+async function writeParts(
   source: PdfSource,
   ranges: PageRange[],
   context: OperationContext,

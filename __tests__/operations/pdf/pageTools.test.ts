@@ -1,3 +1,4 @@
+import { listSinglePageRanges } from '@/domain/pageRanges';
 import { listSourcePages } from '@/domain/sourcePages';
 import { lockPdf } from '@/operations/pdf/editTools';
 import {
@@ -42,7 +43,7 @@ it('splitPdf writes one named PDF for each range', async () => {
     { firstNumber: 1, lastNumber: 2 },
     { firstNumber: 4, lastNumber: 4 },
   ];
-  const results = await splitPdf(source, ranges, getContext());
+  const results = await splitPdf(source, { ranges }, getContext());
   expect(results.map(({ name }) => name)).toEqual(['Marks_p1-2.pdf', 'Marks_p4.pdf']);
   expect(await Promise.all(results.map(readResult))).toMatchObject([
     { texts: ['A 1', 'A 2'] },
@@ -50,18 +51,28 @@ it('splitPdf writes one named PDF for each range', async () => {
   ]);
 });
 
+it('splitPdf meets a size limit in each part', async () => {
+  const [page] = listSourcePages(await importImage(await createPhotoJpeg()));
+  const source = await importResult(
+    await convertImagesToPdf([page, page], { pageSize: 'a4' }, getContext()),
+  );
+  const options = { ranges: listSinglePageRanges(2), limit: { maxKB: 60 } };
+  const results = await splitPdf(source, options, getContext());
+  expect(results.map(({ sizeBytes }) => sizeBytes <= 60 * 1024)).toEqual([true, true]);
+});
+
 it.each([
   ['Marks_organized.pdf', organizePages],
   ['Marks_extracted.pdf', extractPages],
 ])('writes the chosen pages in their order to %s', async (name, writePages) => {
   const source = await importPdf(await createLabelledPdf('A', 3));
-  const result = await writePages(listSourcePages(source, [2, 0]), getContext());
+  const result = await writePages(listSourcePages(source, [2, 0]), {}, getContext());
   expect(result.name).toBe(name);
   expect((await readResult(result)).texts).toEqual(['A 3', 'A 1']);
 });
 
 it('convertImagesToPdf names the PDF after its first image', async () => {
-  const image = await importImage(await createPhotoJpeg());
-  const result = await convertImagesToPdf([image, image], { pageSize: 'a4' }, getContext());
+  const [page] = listSourcePages(await importImage(await createPhotoJpeg()));
+  const result = await convertImagesToPdf([page, page], { pageSize: 'a4' }, getContext());
   expect(result).toMatchObject({ name: 'Photo.pdf', pageCount: 2 });
 });
