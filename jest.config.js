@@ -16,7 +16,13 @@ module.exports = {
       ...sharedOptions,
       testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/engine/'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      // Skia's environment loads CanvasKit, so that tests draw real pixels.
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/react-native-skia/jestSetup.js',
+      ],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupApp.ts'],
       transform: { '/node_modules/(@jsquash|pdfjs-dist)/.+\\.m?js$': esbuildTransformer },
       transformIgnorePatterns: [

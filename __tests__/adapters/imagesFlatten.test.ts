@@ -1,6 +1,3 @@
-/** @jest-environment @shopify/react-native-skia/jestEnv.js */
-import '@shopify/react-native-skia/jestSetup.js';
-
 import { flattenOnWhite } from '@/adapters/imagesFlatten';
 
 import { createTransparentPng, readPixel } from '../support/imageFixtures';

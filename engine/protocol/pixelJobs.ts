@@ -1,1 +1,18 @@
-export type PixelJobs = Record<never, never>;
+import type { Size } from '@/domain/geometry';
+import type { InkSubject } from '@/domain/photoRule';
+
+export interface PixelJobs {
+  /** Turns the paper of a JPEG white and keeps its ink. Writes a JPEG. */
+  cleanInk: {
+    params: {
+      inputUri: string;
+      outputUri: string;
+      subject: InkSubject;
+      /** The output's pixels. A picture of another shape is centred on white, never stretched. */
+      size: Size;
+      /** 1 to 100. */
+      quality: number;
+    };
+    result: { hasInk: boolean };
+  };
+}

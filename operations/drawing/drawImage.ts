@@ -28,8 +28,8 @@ export async function drawImage(
   context: DrawingContext,
 ): Promise<DrawnImage> {
   throwIfAborted(context.signal);
-  const width = Math.max(1, Math.ceil(options.width));
-  const height = Math.max(1, Math.ceil(options.height));
+  const width = Math.max(1, Math.round(options.width));
+  const height = Math.max(1, Math.round(options.height));
   const isOpaque = options.background === 'white';
 
   // A raster surface, unlike an offscreen one, has no GPU texture size limit.
