@@ -15,6 +15,7 @@ import { moveToTrash, removeFileAndRecord } from './libraryFiles';
 import { getTrashUri } from './locations';
 import { completeInterruptedMoves, createProfile } from './profiles';
 import { recoverFiles } from './recoverFiles';
+import { removeOrphanScanDrafts } from './scanDrafts';
 import { withStorageLock } from './storageLock';
 
 /** Records read under one hold of the lock, which bounds how long a user's action waits. */
@@ -62,5 +63,6 @@ export async function maintainStorage(context: OperationContext, nowMs: number):
     await withStorageLock(() => sweepDeletedFiles(batch, files, nowMs));
   }
   await withStorageLock(() => recoverProfiles(downloads));
+  await withStorageLock(() => removeOrphanScanDrafts(files));
   await recoverFiles(context);
 }

@@ -10,6 +10,7 @@ import { updateSettings, useSettingsStore } from '@/stores/settings';
 
 import { getUniqueLibraryName, removeFileAndRecord } from './libraryFiles';
 import { DOWNLOADS_DIRECTORY_NAME } from './locations';
+import { removeOrphanScanDrafts } from './scanDrafts';
 import { withStorageLock } from './storageLock';
 
 /** What happens to the files and other records of a deleted profile. */
@@ -104,6 +105,7 @@ async function removeProfileRecords(profileId: string, files: FileService): Prom
     await removeFileAndRecord(record, files);
   }
   for (const collection of PROFILE_COLLECTIONS) await collection.removeAll(profileId);
+  await removeOrphanScanDrafts(files);
 }
 
 /** The profile's own record goes last, so an interrupted deletion can be repeated. */

@@ -1,7 +1,8 @@
 import { fileRecords } from './fileRecords';
+import { scanDrafts } from './scanDrafts';
 
 /** Every collection that is loaded, moved and deleted with its profile. Add a new one here. */
-export const PROFILE_COLLECTIONS = [fileRecords];
+export const PROFILE_COLLECTIONS = [fileRecords, scanDrafts];
 
 export async function loadProfileCollections(profileId: string): Promise<void> {
   await Promise.all(PROFILE_COLLECTIONS.map((collection) => collection.load(profileId)));

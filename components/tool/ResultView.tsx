@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRecordKind } from '@/components/files/pickLibraryFiles';
@@ -27,6 +27,8 @@ interface ResultViewProps {
   original?: Source;
   /** Returns to the options. */
   onBack(): void;
+  /** Called once every result is saved. */
+  onSaved?(): void;
   /** Tool-specific content, shown below the meter. */
   children?: ReactNode;
 }
@@ -37,6 +39,7 @@ export function ResultView({
   limit,
   original,
   onBack,
+  onSaved,
   children,
 }: ResultViewProps) {
   const { t } = useTranslation();
@@ -45,6 +48,10 @@ export function ResultView({
   const isOver = results.some((result) => isOverLimit(result.sizeBytes, limit));
 
   useResultBackStep(actions, onBack);
+  const reportSaved = useEffectEvent(() => onSaved?.());
+  useEffect(() => {
+    if (actions.isSaved) reportSaved();
+  }, [actions.isSaved]);
 
   const details = (
     <>

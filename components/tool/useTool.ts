@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { showError } from '@/components/ui/showError';
 import { TOOLS } from '@/constants/tools';
+import { getErrorCode } from '@/domain/errors';
 import type { PickedFile, Source } from '@/domain/files';
 import { useToolRoute } from '@/hooks/useAppNavigation';
 import { useJob, type Operation } from '@/hooks/useJob';
@@ -17,10 +19,16 @@ interface ToolOptions {
   picksOnOpen?: boolean;
   /** For a tool with a separate flow for several files. One file then replaces the source. */
   onSeveralFiles?(files: PickedFile[], picker?: Picker): void;
+  /** For a tool that keeps its own inputs: receives what would have gone to `sources`. */
+  onSources?(sources: Source[]): void;
 }
 
 /** The state that every tool shares: its job directory, its sources, their import, and its job. */
-export function useTool<Result>({ picksOnOpen = true, onSeveralFiles }: ToolOptions = {}) {
+export function useTool<Result>({
+  picksOnOpen = true,
+  onSeveralFiles,
+  onSources,
+}: ToolOptions = {}) {
   const services = useServices();
   const route = useToolRoute();
   const { toolId, kitSlot } = route;
@@ -40,6 +48,16 @@ export function useTool<Result>({ picksOnOpen = true, onSeveralFiles }: ToolOpti
     );
   }
 
+  /** Runs a step before the job, such as a crop. Resolves to undefined after a cancel or an error. */
+  function prepareSources(operation: Operation<Source[]>) {
+    return importJob.run((context) =>
+      operation(context).catch((error: unknown) => {
+        if (!context.signal.aborted) void showError(getErrorCode(error), services.system);
+        throw error;
+      }),
+    );
+  }
+
   async function pick(request: Partial<PickRequest> = {}) {
     if (isPicking.current) return undefined;
     isPicking.current = true;
@@ -54,6 +72,7 @@ export function useTool<Result>({ picksOnOpen = true, onSeveralFiles }: ToolOpti
     const appends = multiple && !onSeveralFiles;
     const imported = await importPicked(files, appends ? sources.length : 0);
     if (imported.length === 0) return;
+    if (onSources) return onSources(imported);
     setSources((current) => (appends ? [...current, ...imported] : imported));
   }
 
@@ -78,6 +97,7 @@ export function useTool<Result>({ picksOnOpen = true, onSeveralFiles }: ToolOpti
     job,
     pick,
     importPicked,
+    prepareSources,
     pickSources,
     run(operation: Operation<Result>) {
       lastOperation.current = operation;

@@ -1,3 +1,5 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const idCardScreens: StackScreens = {};
+import { IdCardScreen } from './screens/IdCardScreen';
+
+export const idCardScreens: StackScreens = { idCard: IdCardScreen };

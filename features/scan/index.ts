@@ -1,3 +1,5 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const scanScreens: StackScreens = {};
+import { ScanScreen } from './screens/ScanScreen';
+
+export const scanScreens: StackScreens = { scan: ScanScreen };

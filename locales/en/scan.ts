@@ -1,1 +1,33 @@
-export const scan = {};
+export const scan = {
+  start: {
+    title: 'Turn paper into a PDF or JPG',
+    message: 'Lay each page flat in good light. You can reorder and rotate afterwards.',
+    scan: 'Scan pages',
+    import: 'Use photos or PDFs',
+  },
+  addPages: 'Add pages',
+  next: 'Next',
+  crop: 'Crop the page',
+  format: 'Save as',
+  pdfHint_one: 'One PDF with {{count}} page',
+  pdfHint_other: 'One PDF with all {{count}} pages',
+  jpgHint_one: '{{count}} JPG photo',
+  jpgHint_other: '{{count}} JPG photos, one for each page',
+  create: 'Make {{format}}',
+  leave: {
+    title: 'Finish this scan later?',
+    message: 'Keep the pages and you can carry on from Home.',
+    keep: 'Keep for later',
+  },
+  draft: {
+    title: 'Unfinished scan',
+    waiting_one: '{{count}} page is not saved yet',
+    waiting_other: '{{count}} pages are not saved yet',
+    continue: 'Continue',
+    discardTitle: 'Discard this scan?',
+    unopened_one: '{{count}} page did not open',
+    unopened_other: '{{count}} pages did not open',
+    unopenedHint: 'If you continue, the scan keeps only the pages that opened.',
+    saveFailed: 'These pages will be lost if the app closes. Free some space, or save now.',
+  },
+};

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -19,7 +19,7 @@ import { getPageKey } from '@/domain/pageList';
 import type { SourcePage } from '@/domain/sourcePages';
 
 import { EditableTile } from './EditableTile';
-import { getGridLayout, isNearViewport } from './gridLayout';
+import { getGridLayout, getTileOrigin, isNearViewport } from './gridLayout';
 import { SelectableTile } from './SelectableTile';
 import { showPageMenu, type PageAction } from './showPageMenu';
 import { usePageDrag } from './usePageDrag';
@@ -32,6 +32,8 @@ interface PageGridProps {
   selection?: PageSelection;
   /** Entries that a tool adds to the menu of a page. */
   getPageActions?(page: SourcePage): PageAction[];
+  /** The index of the page that the grid opens at. */
+  initialIndex?: number;
   /** Scrolls with the grid, above it. */
   header?: ReactNode;
   /** Scrolls with the grid, below it. */
@@ -60,7 +62,8 @@ function SelectionBar({ selection, pageCount }: { selection: PageSelection; page
  * The body of a Screen with a footer and `isScrollable={false}`. Only the rows near the viewport
  * are mounted, so memory does not grow with the page count.
  */
-export function PageGrid({ list, selection, getPageActions, header, footer }: PageGridProps) {
+export function PageGrid(props: PageGridProps) {
+  const { list, selection, getPageActions, initialIndex = 0, header, footer } = props;
   const { t } = useTranslation();
   const { pages } = list;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -83,6 +86,14 @@ export function PageGrid({ list, selection, getPageActions, header, footer }: Pa
       if (row !== previousRow) scheduleOnRN(setFirstVisibleRow, row);
     },
   );
+  const isMeasured = viewport !== undefined && gridTop > 0;
+  const scrollToInitialIndex = useEffectEvent(() => {
+    const { y } = getTileOrigin(initialIndex, layout);
+    if (y > 0) scrollRef.current?.scrollTo({ y: gridTop + y - SPACING.md, animated: false });
+  });
+  useEffect(() => {
+    if (isMeasured) scrollToInitialIndex();
+  }, [isMeasured]);
   // An Undo after the grid has closed would change pages that a job has already read.
   useEffect(() => dismissSnackbar, []);
 

@@ -1,0 +1,86 @@
+import { getCardPage, type CardLayout, type CardPage } from '@/domain/cardLayout';
+import type { SizeLimit } from '@/domain/compressGoal';
+import { PDF_MIME, type ImageSource, type OutputMime, type ResultFile } from '@/domain/files';
+import { POINTS_PER_INCH, type Size } from '@/domain/geometry';
+
+import { createJobUri, type OperationContext } from '../context';
+import { encodeImageAtQuality, encodeImageToLimit } from '../image/encodeImage';
+import { withImage } from '../image/withImage';
+import { writePdf } from '../pdf/assemblePages';
+import { MAX_PAGE_SIDE_PX, PAGE_BOUNDS_PX, PAGE_QUALITY } from '../pdf/prepareImage';
+
+/** Above the usual 300, for the small print and the dense QR code of a card. */
+const CARD_DPI = 400;
+/** The rendered page is encoded again, so this generation must lose almost nothing. */
+const RENDER_QUALITY = 95;
+
+export interface CardPageOptions {
+  layout: CardLayout;
+  mime: OutputMime;
+  limit?: SizeLimit;
+}
+
+/** A result without a name, which follows the card type. */
+export type CardFile = Omit<ResultFile, 'name'>;
+
+function encodeSide(side: ImageSource, sizePt: Size, context: OperationContext) {
+  const scale = CARD_DPI / POINTS_PER_INCH;
+  const bounds = { width: sizePt.width * scale, height: sizePt.height * scale };
+  return withImage(context.services.images.decode(side, bounds), (image) =>
+    encodeImageAtQuality(image, { quality: PAGE_QUALITY }, context),
+  );
+}
+
+async function writeCardPdf(
+  sides: ImageSource[],
+  { size, rects }: CardPage,
+  limit: SizeLimit | undefined,
+  context: OperationContext,
+): Promise<CardFile> {
+  const images = [];
+  for (const [index, rect] of rects.entries()) {
+    const { uri } = await encodeSide(sides[index], rect, context);
+    images.push({ uri, rect });
+  }
+  const page = { kind: 'images', size, images, rotation: 0 } as const;
+  return writePdf({ inputs: [], pages: [page] }, { name: 'ID_card', limit }, context);
+}
+
+/** Renders the PDF, so that both formats show the same page. Its DPI keeps the printed size. */
+async function writeCardJpeg(
+  sides: ImageSource[],
+  page: CardPage,
+  limit: SizeLimit | undefined,
+  context: OperationContext,
+): Promise<CardFile> {
+  const { services, signal } = context;
+  const pdf = await writeCardPdf(sides, page, undefined, { ...context, onProgress: () => {} });
+  const uri = createJobUri(context, 'jpg');
+  await services.engine.run(
+    'renderPages',
+    {
+      input: { uri: pdf.uri },
+      pages: [{ pageIndex: 0, outputUri: uri }],
+      dpi: CARD_DPI,
+      maxSidePx: MAX_PAGE_SIDE_PX,
+      quality: RENDER_QUALITY,
+    },
+    { signal },
+  );
+  return withImage(services.images.decode({ uri, format: 'jpeg' }, PAGE_BOUNDS_PX), (image) => {
+    const dpi = (image.width / page.size.width) * POINTS_PER_INCH;
+    return limit
+      ? encodeImageToLimit(image, { limit, canScale: true, dpi }, context)
+      : encodeImageAtQuality(image, { quality: PAGE_QUALITY, dpi }, context);
+  });
+}
+
+/** Writes the cropped `sides`, front first, on one page. */
+export function writeCardPage(
+  sides: ImageSource[],
+  { layout, mime, limit }: CardPageOptions,
+  context: OperationContext,
+): Promise<CardFile> {
+  const writeFile = mime === PDF_MIME ? writeCardPdf : writeCardJpeg;
+  return writeFile(sides, getCardPage(sides, layout), limit, context);
+}

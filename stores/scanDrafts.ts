@@ -1,0 +1,5 @@
+import { scanDraftSchema } from '@/domain/scanDraft';
+
+import { createProfileCollection } from './createProfileCollection';
+
+export const scanDrafts = createProfileCollection('scanDraft', scanDraftSchema);
