@@ -33,6 +33,9 @@ export interface PageNumberLayout {
   fontSize: number;
 }
 
+/** A white rectangle behind the black text keeps it readable on a dark photo. */
+export const PAGE_NUMBER_BACKING_OPACITY = 0.8;
+
 const A4_FONT_SIZE_PT = 11;
 const A4_SIDE_MARGIN_PT = 36;
 const A4_EDGE_MARGIN_PT = 20;

@@ -206,6 +206,12 @@ describe('assemblePdf document structure', () => {
     expect(pages[2].links).toEqual([0]);
   });
 
+  it('keeps a link whose destination was already missing, since it may have a border', async () => {
+    const pdf = await createLabelledPdf('A', 1);
+    addAnnotation(pdf.getPage(0), pdf.context.obj({ Subtype: 'Link', Dest: PDFString.of('none') }));
+    expect(await dumpObjects(await assemble([pdf], [copyPage(0)]))).toContain('/Link');
+  });
+
   it('keeps the values of two forms with the same field names', async () => {
     const pdfs = await createPair();
     addTextField(pdfs[0].getPage(0), 'name', 'First');

@@ -57,7 +57,7 @@ function copyBookmarks(
   return bookmarks.flatMap((bookmark) => {
     const children = copyBookmarks(bookmark.children, part, output);
     const isEmptyHeading =
-      bookmark.target === 'external' && bookmark.children.length > 0 && children.length === 0;
+      !bookmark.target && bookmark.children.length > 0 && children.length === 0;
     if (isEmptyHeading || !part.hasTarget(bookmark.target)) return children;
 
     const dict = output.context.obj({});

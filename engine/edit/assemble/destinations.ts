@@ -4,8 +4,8 @@ import type { PDFDocument, PDFObject } from 'pdf-lib';
 import { getDict, getName, getValue } from '../../document/dictValues';
 import { decodeText, readNameTree } from '../pdfObjects';
 
-/** Where a link or a bookmark leads: a page of its own document, a missing one, or elsewhere. */
-export type LinkTarget = PDFRef | 'missing' | 'external';
+/** The page that a link or a bookmark leads to. Undefined for a URL, or a destination not found. */
+export type LinkTarget = PDFRef | undefined;
 
 /**
  * Replaces named destinations with explicit ones (ISO 32000-1, 12.3.2). Names belong to their
@@ -27,7 +27,7 @@ export class DestinationResolver {
     const action = getDict(link, 'A');
     if (link.has(PDFName.of('Dest'))) return this.resolveEntry(link, 'Dest');
     if (action && getName(action, 'S') === 'GoTo') return this.resolveEntry(action, 'D');
-    return 'external';
+    return undefined;
   }
 
   private resolveEntry(owner: PDFDict, key: string): LinkTarget {
@@ -37,13 +37,13 @@ export class DestinationResolver {
         ? getValue(owner, key)
         : owner.context.lookup(this.destinationsByName.get(name));
     const destination = value instanceof PDFDict ? getValue(value, 'D') : value;
-    if (!(destination instanceof PDFArray)) return 'missing';
+    if (!(destination instanceof PDFArray)) return undefined;
 
     const [page, ...view] = destination.asArray();
     // The standard allows a page index only in a remote destination, but viewers accept it here.
     const pageRef =
       page instanceof PDFNumber ? this.document.getPages()[page.asNumber()]?.ref : page;
-    if (!(pageRef instanceof PDFRef)) return 'missing';
+    if (!(pageRef instanceof PDFRef)) return undefined;
     owner.set(PDFName.of(key), owner.context.obj([pageRef, ...view]));
     return pageRef;
   }

@@ -53,7 +53,7 @@ export class DocumentPart {
   }
 
   hasTarget(target: LinkTarget): boolean {
-    return target === 'external' || (target !== 'missing' && this.includes(target));
+    return target === undefined || this.includes(target);
   }
 
   /** The caller sets the page's /Parent. */
@@ -64,7 +64,7 @@ export class DocumentPart {
       if (!OMITTED_PAGE_KEYS.has(key) && key !== PIECE_INFO) dict.set(key, this.copy(value));
     }
     const annotationRefs = page.annotations
-      .filter(({ target }) => !target || this.hasTarget(target))
+      .filter(({ target }) => this.hasTarget(target))
       .map(({ ref }) => this.copy(ref));
     if (annotationRefs.length > 0) dict.set(PDFName.Annots, this.output.obj(annotationRefs));
 

@@ -11,7 +11,7 @@ import { ResourcePruner } from './resourcePruner';
 
 export interface SourceAnnotation extends IndirectDict {
   /** Set for a link. */
-  target?: LinkTarget;
+  target: LinkTarget;
   /** For a widget, the widget and the fields above it, root last. Empty for other annotations. */
   fields: IndirectDict[];
 }

@@ -1,4 +1,4 @@
-import { concatTransformationMatrix, PDFName } from 'pdf-lib';
+import { concatTransformationMatrix, PDFName, setGraphicsState } from 'pdf-lib';
 import type { PDFDict, PDFOperator, PDFPageLeaf, PDFRef } from 'pdf-lib';
 
 import type { Size } from '@/domain/geometry';
@@ -30,6 +30,11 @@ export class PageOverlay {
     entries.set(name, resource);
     this.resources.set(PDFName.of(category), entries);
     return name;
+  }
+
+  /** Returns the operator that sets the opacity of fills and images, 0 to 1. */
+  setOpacity(opacity: number): PDFOperator {
+    return setGraphicsState(this.addResource('ExtGState', this.page.context.obj({ ca: opacity })));
   }
 
   /** Appends `operators`, isolated from any graphics state that the page's content leaves set. */

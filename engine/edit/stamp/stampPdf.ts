@@ -3,17 +3,26 @@ import {
   concatTransformationMatrix,
   drawObject,
   endText,
+  fill,
   moveText,
+  popGraphicsState,
+  pushGraphicsState,
+  rectangle,
   rotateDegrees,
+  setFillingGrayscaleColor,
   setFontAndSize,
-  setGraphicsState,
   showText,
   StandardFonts,
   translate,
 } from 'pdf-lib';
-import type { PDFDocument, PDFImage } from 'pdf-lib';
+import type { PDFFont, PDFImage } from 'pdf-lib';
 
-import { formatPageNumber, getPageNumberLayout } from '@/domain/pageNumbers';
+import {
+  formatPageNumber,
+  getPageNumberLayout,
+  PAGE_NUMBER_BACKING_OPACITY,
+  type PageNumberLayout,
+} from '@/domain/pageNumbers';
 
 import { savePdf } from '../../document/savePdf';
 import type { JobContext } from '../../jobContext';
@@ -27,6 +36,7 @@ const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 /** Helvetica's digits are this tall. */
 const DIGIT_HEIGHT_EM = 0.7;
+const BACKING_PADDING_EM = 0.15;
 
 export function stampImages(params: JobParams<'stampImages'>, context: JobContext) {
   return rewritePdf(params, context, async (pdf) => {
@@ -34,13 +44,14 @@ export function stampImages(params: JobParams<'stampImages'>, context: JobContex
     const reportPage = createPageReporter(context, params.stamps.length);
     for (const { imageUri, pageIndex, rect, angleDegrees, opacity } of params.stamps) {
       await reportPage();
-      const image = imagesByUri.get(imageUri) ?? (await embedPng(pdf, imageUri, context));
+      const image =
+        imagesByUri.get(imageUri) ?? (await pdf.embedPng(await context.readFile(imageUri)));
       imagesByUri.set(imageUri, image);
 
       const overlay = new PageOverlay(pdf.getPage(pageIndex).node);
       const { x, y, width, height } = rect;
       overlay.draw([
-        setGraphicsState(overlay.addResource('ExtGState', pdf.context.obj({ ca: opacity }))),
+        overlay.setOpacity(opacity),
         translate(x + width / 2, overlay.size.height - y - height / 2),
         rotateDegrees(-angleDegrees),
         concatTransformationMatrix(width, 0, 0, height, -width / 2, -height / 2),
@@ -51,11 +62,8 @@ export function stampImages(params: JobParams<'stampImages'>, context: JobContex
   });
 }
 
-async function embedPng(pdf: PDFDocument, uri: string, context: JobContext): Promise<PDFImage> {
-  return pdf.embedPng(await context.readFile(uri));
-}
-
 export function stampPageNumbers(params: JobParams<'stampPageNumbers'>, context: JobContext) {
+  const { options } = params;
   return rewritePdf(params, context, async (pdf) => {
     const font = pdf.embedStandardFont(StandardFonts.Helvetica);
     const pages = pdf.getPages();
@@ -63,22 +71,30 @@ export function stampPageNumbers(params: JobParams<'stampPageNumbers'>, context:
     for (const [pageIndex, page] of pages.entries()) {
       await reportPage();
       const overlay = new PageOverlay(page.node);
-      const text = formatPageNumber(pageIndex, pages.length, params.options);
-      const layout = getPageNumberLayout(overlay.size, params.options.position);
-      const { rect, textAlign, fontSize } = layout;
-      const spareWidth = rect.width - font.widthOfTextAtSize(text, fontSize);
-      const baseline = rect.y + (rect.height + fontSize * DIGIT_HEIGHT_EM) / 2;
-      overlay.draw([
-        beginText(),
-        setFontAndSize(overlay.addResource('Font', font.ref), fontSize),
-        moveText(
-          rect.x + spareWidth * ALIGNMENT_FRACTIONS[textAlign],
-          overlay.size.height - baseline,
-        ),
-        showText(font.encodeText(text)),
-        endText(),
-      ]);
+      const text = formatPageNumber(pageIndex, pages.length, options);
+      drawLabel(overlay, text, font, getPageNumberLayout(overlay.size, options.position));
     }
     return savePdf(pdf);
   });
+}
+
+function drawLabel(overlay: PageOverlay, text: string, font: PDFFont, layout: PageNumberLayout) {
+  const { rect, textAlign, fontSize } = layout;
+  const width = font.widthOfTextAtSize(text, fontSize);
+  const left = rect.x + (rect.width - width) * ALIGNMENT_FRACTIONS[textAlign];
+  const bottom = overlay.size.height - rect.y - rect.height;
+  const padding = fontSize * BACKING_PADDING_EM;
+  overlay.draw([
+    pushGraphicsState(),
+    overlay.setOpacity(PAGE_NUMBER_BACKING_OPACITY),
+    setFillingGrayscaleColor(1),
+    rectangle(left - padding, bottom, width + 2 * padding, rect.height),
+    fill(),
+    popGraphicsState(),
+    beginText(),
+    setFontAndSize(overlay.addResource('Font', font.ref), fontSize),
+    moveText(left, bottom + (rect.height - fontSize * DIGIT_HEIGHT_EM) / 2),
+    showText(font.encodeText(text)),
+    endText(),
+  ]);
 }

@@ -1,0 +1,30 @@
+import assert from 'node:assert/strict';
+
+import type { PdfSource } from '@/domain/files';
+import { importSource } from '@/operations/importSource';
+import { lockPdf, unlockPdf } from '@/operations/pdf/editTools';
+
+import { assertValidPdf, readStructure, readText, renderThumbnails } from '../pdfReaders';
+import { assertSamePixels, createToolCheck } from '../pdfToolCheck';
+
+const PASSWORD = 'पासवर्ड 1';
+
+export default createToolCheck(['pdf', 'scans'], async ({ file, source, context, keepResult }) => {
+  const locked = await lockPdf(source, PASSWORD, context);
+  const lockedSource = (await importSource(locked, context, PASSWORD)) as PdfSource;
+  const unlocked = await unlockPdf(lockedSource, context);
+  const outputs = [locked, unlocked].map(keepResult);
+
+  assert.throws(() => assertValidPdf({ ...outputs[0], password: 'wrong' }), /invalid password/);
+  const [text, thumbnails, structure] = [
+    readText(file),
+    renderThumbnails(file),
+    readStructure(file),
+  ];
+  for (const output of outputs) {
+    assert.ok(readText(output) === text, 'text differs');
+    assertSamePixels(renderThumbnails(output), thumbnails);
+    assert.deepEqual(readStructure(output), { ...structure, hasSignature: false });
+  }
+  return `${source.sizeBytes} -> ${locked.sizeBytes} -> ${unlocked.sizeBytes} bytes`;
+});
