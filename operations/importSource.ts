@@ -5,8 +5,22 @@ import { detectFileType, FILE_TYPE_HEAD_BYTES } from '@/domain/fileType';
 import { readImageSize } from '@/domain/imageSize';
 import { MAX_INPUT_BYTES, MAX_PIXEL_COUNT } from '@/domain/inputLimits';
 import { createId } from '@/services/createId';
+import type { FileService } from '@/services/files';
 
 import { createJobUri, type OperationContext } from './context';
+
+/** Reads the size and the type of `file`. Rejects a file that no tool can open. */
+export async function identifyFile(file: PickedFile, files: FileService) {
+  const sizeBytes = await files.getSize(file.uri);
+  if (sizeBytes === 0) throw new AppError('emptyFile', 'sizeBytes is 0');
+  if (sizeBytes > MAX_INPUT_BYTES) {
+    throw new AppError('inputTooLarge', `sizeBytes ${sizeBytes} exceeds ${MAX_INPUT_BYTES}`);
+  }
+  const head = await files.readBytes(file.uri, { offset: 0, length: FILE_TYPE_HEAD_BYTES });
+  const type = detectFileType(head);
+  if (!type) throw new AppError('unsupportedType', 'file is not a PDF, JPEG, PNG, WebP or HEIC');
+  return { type, sizeBytes };
+}
 
 /**
  * Validates `file` and copies it into the job directory. A rejection leaves no copy, and `file`
@@ -19,15 +33,7 @@ export async function importSource(
 ): Promise<Source> {
   const { files } = context.services;
   throwIfAborted(context.signal);
-
-  const sizeBytes = await files.getSize(file.uri);
-  if (sizeBytes === 0) throw new AppError('emptyFile', 'sizeBytes is 0');
-  if (sizeBytes > MAX_INPUT_BYTES) {
-    throw new AppError('inputTooLarge', `sizeBytes ${sizeBytes} exceeds ${MAX_INPUT_BYTES}`);
-  }
-  const head = await files.readBytes(file.uri, { offset: 0, length: FILE_TYPE_HEAD_BYTES });
-  const type = detectFileType(head);
-  if (!type) throw new AppError('unsupportedType', 'file is not a PDF, JPEG, PNG, WebP or HEIC');
+  const { type, sizeBytes } = await identifyFile(file, files);
 
   const extension = type === 'jpeg' ? 'jpg' : type;
   const uri = createJobUri(context, extension);

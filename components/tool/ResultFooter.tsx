@@ -4,14 +4,14 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFinishTool } from '@/hooks/useFinishTool';
 import { useProfiles } from '@/hooks/useProfiles';
 
 import type { ResultActions } from './useResultActions';
 
 export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOver: boolean }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const finishTool = useFinishTool();
   const { profiles, activeProfile, getProfileName } = useProfiles();
   const { results, isSaved, busyAction } = actions;
   const saveLabel = isOver ? t('result.saveAnyway') : t('result.save', { count: results.length });
@@ -30,7 +30,7 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
         </Text>
       )}
       {isSaved ? (
-        <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
+        <Button label={t('common.done')} onPress={finishTool} />
       ) : (
         <Button
           variant={isOver ? 'secondary' : 'primary'}

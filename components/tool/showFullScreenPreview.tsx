@@ -9,7 +9,7 @@ import { PageViewer } from '@/components/files/PageViewer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { showSheet } from '@/components/ui/showSheet';
+import { showSheet, useIsSheetVisible } from '@/components/ui/showSheet';
 import { Text } from '@/components/ui/Text';
 import { OVERLAYS, SPACING } from '@/constants/theme';
 import type { ResultFile, Source } from '@/domain/files';
@@ -29,9 +29,11 @@ function FullScreenPreview({
 }: PreviewOptions & { onClose(): void }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isVisible = useIsSheetVisible();
   const [showsOriginal, setShowsOriginal] = useState(false);
   return (
     <Modal
+      visible={isVisible}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

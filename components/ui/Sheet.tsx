@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { OVERLAYS, RADII, SCREEN_TRANSITION_MS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { useIsSheetVisible } from './showSheet';
 import { Text } from './Text';
 
 const ENTER_OFFSET = 120;
@@ -41,6 +42,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isVisible = useIsSheetVisible();
   const offset = useSharedValue(ENTER_OFFSET);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: SCREEN_TRANSITION_MS })), [offset]);
@@ -55,6 +57,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       animationType="fade"
       statusBarTranslucent

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -88,10 +89,13 @@ export interface MenuOption<Value> {
 export function showMenu<Value>(menu: {
   title: string;
   subtitle?: string;
+  /** Shown above the options. */
+  summary?: ReactNode;
   options: MenuOption<Value>[];
 }) {
   return showSheet<Value>((close) => (
     <Sheet title={menu.title} subtitle={menu.subtitle} onDismiss={close}>
+      {menu.summary}
       {menu.options.map(({ value, icon, accent, tone, title, subtitle }) => (
         <ListRow
           key={title}

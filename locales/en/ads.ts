@@ -8,10 +8,6 @@ export const ads = {
     watch: 'Watch video',
     loading: 'Loading video…',
   },
-  offline: {
-    title: 'No ads while you are offline',
-    message: 'Go online to watch a video and turn ads off for 24 hours.',
-  },
   adFree: {
     title: 'Ads are off',
     hoursLeft: '{{hours}} h left',

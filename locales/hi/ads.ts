@@ -10,15 +10,11 @@ export const ads: typeof en.ads = {
     watch: 'वीडियो देखें',
     loading: 'वीडियो आ रहा है…',
   },
-  offline: {
-    title: 'ऑफ़लाइन में विज्ञापन नहीं आते',
-    message: 'इंटरनेट चालू करके वीडियो देखें, तो विज्ञापन 24 घंटे बंद रहेंगे।',
-  },
   adFree: {
     title: 'विज्ञापन बंद हैं',
-    hoursLeft: '{{hours}} घं॰ बाकी',
+    hoursLeft: '{{hours}} घं. बाकी',
     minutesLeft: '{{minutes}} मिनट बाकी',
-    hoursAndMinutesLeft: '{{hours}} घं॰ {{minutes}} मिनट बाकी',
+    hoursAndMinutesLeft: '{{hours}} घं. {{minutes}} मिनट बाकी',
   },
   outcome: {
     completed: 'धन्यवाद। विज्ञापन 24 घंटे के लिए बंद हैं।',

@@ -1,0 +1,1 @@
+export { chooseToolForShare } from './chooseToolForShare';
