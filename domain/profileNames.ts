@@ -33,3 +33,8 @@ export async function getUniqueDirectoryName(
   for (let counter = 2; await isTaken(candidate); counter++) candidate = `${stem} (${counter})`;
   return candidate;
 }
+
+/** The letter on a profile's avatar. */
+export function getInitial(name: string): string {
+  return [...name][0].toUpperCase();
+}

@@ -20,3 +20,8 @@ export function describeContent(t: TFunction, { width, height, pageCount }: File
 export function describeFile(t: TFunction, facts: FileFacts): string {
   return `${formatSize(facts.sizeBytes)} · ${describeContent(t, facts)}`;
 }
+
+/** The name of a single file, or "3 files". */
+export function nameFiles(t: TFunction, files: { name: string }[]): string {
+  return files.length === 1 ? files[0].name : t('common.fileCount', { count: files.length });
+}

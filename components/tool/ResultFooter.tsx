@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { ShareButtons } from '@/components/files/ShareButtons';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useFinishTool } from '@/hooks/useFinishTool';
@@ -40,24 +40,11 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
           onPress={actions.save}
         />
       )}
-      <Row gap="sm">
-        <Button
-          fill
-          variant="secondary"
-          icon="share-variant-outline"
-          label={t(results.length > 1 ? 'result.shareAll' : 'common.share')}
-          isBusy={busyAction === 'sheet'}
-          onPress={() => actions.share('sheet')}
-        />
-        <Button
-          fill
-          variant="secondary"
-          icon="whatsapp"
-          label={t('common.whatsApp')}
-          isBusy={busyAction === 'whatsApp'}
-          onPress={() => actions.share('whatsApp')}
-        />
-      </Row>
+      <ShareButtons
+        isForSeveralFiles={results.length > 1}
+        busyAction={busyAction}
+        onShare={actions.share}
+      />
     </>
   );
 }

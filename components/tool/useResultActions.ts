@@ -1,10 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { promptFileName } from '@/components/files/promptFileName';
 import { confirmDiscard } from '@/components/ui/dialogs';
-import { showError } from '@/components/ui/showError';
-import { getErrorCode } from '@/domain/errors';
+import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
 import type { ResultFile } from '@/domain/files';
 import type { FileRecord } from '@/domain/records';
 import { useAppNavigation, useToolRoute } from '@/hooks/useAppNavigation';
@@ -32,9 +31,8 @@ export function useResultActions(jobResults: ResultFile[]) {
   const [names, setNames] = useState<Record<string, string>>({});
   const [records, setRecords] = useState<Record<string, FileRecord>>({});
   const [downloadNames, setDownloadNames] = useState<Record<string, string>>({});
-  const [busyAction, setBusyAction] = useState<'save' | ShareTarget>();
+  const { busyAction, runExclusively } = useExclusiveAction<'save' | ShareTarget>();
   const [isHandedOver, setIsHandedOver] = useState(false);
-  const isBusy = useRef(false);
 
   const results = jobResults.map((result) => ({
     ...result,
@@ -42,20 +40,6 @@ export function useResultActions(jobResults: ResultFile[]) {
   }));
   const downloadsDirectory = getDownloadsDirectory(activeProfile);
   const isInLibrary = (result: ResultFile) => result.uri in records;
-
-  async function runExclusively(action: 'save' | ShareTarget, work: () => Promise<void>) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    setBusyAction(action);
-    try {
-      await work();
-    } catch (error) {
-      void showError(getErrorCode(error), services.system);
-    } finally {
-      isBusy.current = false;
-      setBusyAction(undefined);
-    }
-  }
 
   async function saveResult(result: ResultFile) {
     const context = createSilentContext(services, jobDirectory);

@@ -19,11 +19,13 @@ export interface HeaderProps {
   subtitle?: string;
   /** A tab's header has no back arrow. */
   isTab?: boolean;
+  /** Keeps `title` on one smaller line with a middle ellipsis. */
+  isFileName?: boolean;
   /** IconButtons with `overlay="onGradient"`. */
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, isTab, actions }: HeaderProps) {
+export function Header({ title, subtitle, isTab, isFileName, actions }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -39,7 +41,13 @@ export function Header({ title, subtitle, isTab, actions }: HeaderProps) {
           />
         )}
         <Column fill style={isTab && styles.tabTitle}>
-          <Text variant="header" color="white" role="heading" numberOfLines={2}>
+          <Text
+            variant={isFileName ? 'title' : 'header'}
+            color="white"
+            role="heading"
+            numberOfLines={isFileName ? 1 : 2}
+            ellipsizeMode={isFileName ? 'middle' : 'tail'}
+          >
             {title}
           </Text>
           {subtitle && (

@@ -1,4 +1,7 @@
 import type { StackScreens, TabScreens } from '@/constants/routes';
 
-export const libraryScreens: StackScreens = {};
-export const libraryTabs: TabScreens = {};
+import { LibraryScreen } from './screens/LibraryScreen';
+import { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
+
+export const libraryScreens: StackScreens = { recentlyDeleted: RecentlyDeletedScreen };
+export const libraryTabs: TabScreens = { library: LibraryScreen };

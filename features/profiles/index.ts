@@ -1,3 +1,5 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const profilesScreens: StackScreens = {};
+import { ProfilesScreen } from './screens/ProfilesScreen';
+
+export const profilesScreens: StackScreens = { profiles: ProfilesScreen };

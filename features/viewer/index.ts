@@ -1,3 +1,5 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const viewerScreens: StackScreens = {};
+import { ViewerScreen } from './screens/ViewerScreen';
+
+export const viewerScreens: StackScreens = { viewer: ViewerScreen };

@@ -7,7 +7,6 @@ export const profiles = {
   name: 'Person’s name',
   search: 'Search profiles',
   noMatch: 'No profile has that name',
-  active: 'In use',
   switched: 'Now using {{name}}',
   defaultStays: 'The main profile can’t be deleted.',
   renameHint: 'Files already in Downloads stay in their old folder.',

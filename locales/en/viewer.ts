@@ -1,1 +1,4 @@
-export const viewer = {};
+export const viewer = {
+  locked: 'This PDF is locked',
+  typePassword: 'Type the password',
+};

@@ -9,7 +9,6 @@ export const profiles: typeof en.profiles = {
   name: 'व्यक्ति का नाम',
   search: 'प्रोफ़ाइल खोजें',
   noMatch: 'इस नाम की कोई प्रोफ़ाइल नहीं',
-  active: 'चालू',
   switched: 'चालू प्रोफ़ाइल: {{name}}',
   defaultStays: 'मुख्य प्रोफ़ाइल हटाई नहीं जा सकती।',
   renameHint: 'Downloads की पुरानी फ़ाइलें अपने पुराने फ़ोल्डर में ही रहेंगी।',

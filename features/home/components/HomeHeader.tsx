@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, OVERLAYS, RADII, SPACING } from '@/constants/theme';
+import { getInitial } from '@/domain/profileNames';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProfiles } from '@/hooks/useProfiles';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -37,7 +38,7 @@ export function HomeHeader() {
         >
           <View style={styles.avatar}>
             <Text variant="label" color="selected" maxFontSizeMultiplier={1}>
-              {[...profileName][0].toUpperCase()}
+              {getInitial(profileName)}
             </Text>
           </View>
           <Text variant="row" color="white" numberOfLines={1} style={styles.shrink}>

@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FileRow } from '@/components/files/FileRow';
+import { SavedFileRow } from '@/components/files/SavedFileRow';
+import { SkeletonRows } from '@/components/files/SkeletonRows';
+import { useFileActions } from '@/components/files/useFileActions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLibraryFiles } from '@/hooks/useLibraryFiles';
+import { useNow } from '@/hooks/useNow';
+import { fileRecords } from '@/stores/fileRecords';
 
 const RECENT_FILE_COUNT = 5;
 
@@ -17,6 +22,9 @@ export function RecentFiles() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const records = useLibraryFiles().slice(0, RECENT_FILE_COUNT);
+  const isLoading = fileRecords.useStore((state) => state.isLoading);
+  const actions = useFileActions();
+  const nowMs = useNow();
   return (
     <Column>
       <Row style={styles.heading}>
@@ -32,15 +40,15 @@ export function RecentFiles() {
         )}
       </Row>
       <Card isList>
-        {records.length === 0 && (
-          <EmptyState icon="file-document-outline" title={t('home.empty')} />
+        {isLoading && <SkeletonRows />}
+        {!isLoading && records.length === 0 && (
+          <ListRow
+            leading={<IconTile name="file-document-outline" size={44} />}
+            title={t('home.empty')}
+          />
         )}
         {records.map((record) => (
-          <FileRow
-            key={record.id}
-            record={record}
-            onPress={() => navigation.navigate('viewer', { fileId: record.id })}
-          />
+          <SavedFileRow key={record.id} record={record} nowMs={nowMs} actions={actions} />
         ))}
       </Card>
     </Column>

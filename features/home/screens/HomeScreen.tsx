@@ -1,3 +1,4 @@
+import { AdSlot } from '@/components/ads/AdSlot';
 import { Screen } from '@/components/ui/Screen';
 
 import { HomeHeader } from '../components/HomeHeader';
@@ -11,6 +12,7 @@ export function HomeScreen() {
       <UnfinishedScan />
       <ToolGrid />
       <RecentFiles />
+      <AdSlot />
     </Screen>
   );
 }

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+
+import { chooseTool } from '@/components/tool/chooseTool';
+import { showErrorSnackbar, showSnackbar } from '@/components/ui/Snackbar';
+import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
+import type { FileRecord } from '@/domain/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useProfiles } from '@/hooks/useProfiles';
+import { useServices } from '@/hooks/useServices';
+import { deleteFile, renameFile, restoreFile } from '@/operations/libraryFiles';
+import { getRecordFile, getRecordUri } from '@/operations/locations';
+import { getDownloadsDirectory, saveToDownloads } from '@/operations/saveResult';
+import { shareFiles } from '@/operations/shareFiles';
+
+import { chooseFileAction, type FileAction } from './chooseFileAction';
+import { nameFiles } from './describeFile';
+import { getRecordKind } from './pickLibraryFiles';
+import { promptFileName } from './promptFileName';
+
+export type FileActions = ReturnType<typeof useFileActions>;
+
+/** What the user can do with one or several of the active profile's files. */
+export function useFileActions({ onDone }: { onDone?(): void } = {}) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { activeProfile } = useProfiles();
+  const { busyAction, runExclusively } = useExclusiveAction<FileAction | 'choose'>();
+  const { files } = services;
+  const resolveUri = (record: FileRecord) => ({ ...record, uri: getRecordUri(files, record) });
+
+  async function undoDelete(records: FileRecord[]) {
+    for (const record of records) await restoreFile(record, files);
+  }
+
+  const handlers: Record<FileAction, (records: FileRecord[]) => Promise<void>> = {
+    sheet: (records) => shareFiles(records.map(resolveUri), 'sheet', services),
+    whatsApp: (records) => shareFiles(records.map(resolveUri), 'whatsApp', services),
+    async download(records) {
+      const directory = getDownloadsDirectory(activeProfile);
+      const saved = [];
+      for (const record of records) {
+        saved.push({ name: await saveToDownloads(resolveUri(record), directory, services) });
+      }
+      showSnackbar({
+        message: t('library.downloaded', { name: nameFiles(t, saved) }),
+        detail: ['Downloads', ...directory].join(' / '),
+      });
+    },
+    async useInTool(records) {
+      const toolId = await chooseTool(records.map(getRecordKind), nameFiles(t, records));
+      if (!toolId) return;
+      navigation.push(toolId, { files: records.map((record) => getRecordFile(files, record)) });
+    },
+    async rename([record]) {
+      const name = await promptFileName(record);
+      if (name) await renameFile(record, name);
+    },
+    async delete(records) {
+      for (const record of records) await deleteFile(record, files);
+      showSnackbar({
+        message: t('library.deleted', { name: nameFiles(t, records) }),
+        detail: t('library.downloadsCopyStays', { count: records.length }),
+        action: {
+          label: t('common.undo'),
+          onPress: () => void undoDelete(records).catch(showErrorSnackbar),
+        },
+      });
+    },
+  };
+
+  async function applyAction(action: FileAction, records: FileRecord[]) {
+    await handlers[action](records);
+    onDone?.();
+  }
+
+  return {
+    busyAction,
+    runAction: (action: FileAction, records: FileRecord[]) =>
+      runExclusively(action, () => applyAction(action, records)),
+    /** Opens the actions sheet, and runs the chosen action. */
+    showActions: (records: FileRecord[]) =>
+      runExclusively('choose', async () => {
+        const action = await chooseFileAction(records);
+        if (action) await applyAction(action, records);
+      }),
+    openFile: (record: FileRecord) => navigation.navigate('viewer', { fileId: record.id }),
+  };
+}
