@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +11,8 @@ import type { SourcePage } from '@/domain/sourcePages';
 import { getDisplayIndex, type GridLayout } from './gridLayout';
 import { PagePicture } from './PagePicture';
 import { TileFrame } from './TileFrame';
-import type { PageDrag } from './usePageDrag';
+import { useDragGesture } from './useDragGesture';
+import type { GridDrag } from './useGridDrag';
 import type { PageList } from './usePageList';
 
 const HOLD_DURATION_MS = 250;
@@ -21,31 +22,8 @@ interface EditableTileProps {
   index: number;
   layout: GridLayout;
   list: PageList;
-  drag: PageDrag;
+  drag: GridDrag;
   onPress(): void;
-}
-
-function useDragGesture(
-  { startDrag, updateDrag, endDrag }: PageDrag,
-  index: number,
-  activation: { activateAfterLongPress: number } | { minDistance: number },
-) {
-  return usePanGesture({
-    ...activation,
-    maxPointers: 1,
-    onActivate: () => {
-      'worklet';
-      startDrag(index);
-    },
-    onUpdate: (event) => {
-      'worklet';
-      updateDrag(index, event.translationX, event.translationY);
-    },
-    onDeactivate: (event) => {
-      'worklet';
-      endDrag(index, event.canceled);
-    },
-  });
 }
 
 /** A page that is dragged by its handle at once, or by its picture after a hold. */
@@ -72,11 +50,7 @@ export function EditableTile({ page, index, layout, list, drag, onPress }: Edita
           onLongPress={() => undefined}
           onPress={onPress}
         >
-          <PagePicture
-            page={page}
-            pageNumber={number}
-            size={{ width: layout.tileWidth, height: layout.thumbnailHeight }}
-          />
+          <PagePicture page={page} pageNumber={number} width={layout.tileWidth} />
         </SpringPressable>
       </GestureDetector>
       <View style={styles.buttons}>

@@ -31,11 +31,7 @@ export function SelectableTile({ page, index, layout, isSelected, onPress }: Sel
         pressedScale={ROW_PRESSED_SCALE}
         onPress={onPress}
       >
-        <PagePicture
-          page={page}
-          pageNumber={index + 1}
-          size={{ width: layout.tileWidth, height: layout.thumbnailHeight }}
-        />
+        <PagePicture page={page} pageNumber={index + 1} width={layout.tileWidth} />
         <View style={[styles.badge, isSelected && styles.selectedBadge]}>
           {isSelected && <Icon name="check-bold" size={16} color="white" />}
         </View>

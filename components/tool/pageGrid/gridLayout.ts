@@ -1,19 +1,17 @@
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { clamp } from '@/domain/geometry';
 
-const COLUMN_COUNT = 2;
 const GAP = SPACING.md;
-const THUMBNAIL_ASPECT_RATIO = 0.7;
 /** Rows that stay mounted above and below the viewport. */
 const OVERSCAN_ROW_COUNT = 1;
 
 export interface GridLayout {
+  columnCount: number;
+  itemCount: number;
   tileWidth: number;
   tileHeight: number;
-  thumbnailHeight: number;
   rowHeight: number;
   height: number;
-  pageCount: number;
 }
 
 export interface Point {
@@ -21,30 +19,33 @@ export interface Point {
   y: number;
 }
 
-export function getGridLayout(width: number, pageCount: number, hasButtons: boolean): GridLayout {
-  const tileWidth = (width - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT;
-  const thumbnailHeight = Math.round(tileWidth / THUMBNAIL_ASPECT_RATIO);
-  const tileHeight = thumbnailHeight + (hasButtons ? MIN_TOUCH_SIZE : 0);
+export function getGridLayout(
+  width: number,
+  { columnCount, itemCount }: Pick<GridLayout, 'columnCount' | 'itemCount'>,
+  getTileHeight: (tileWidth: number) => number,
+): GridLayout {
+  const tileWidth = Math.max(0, (width - GAP * (columnCount - 1)) / columnCount);
+  const tileHeight = getTileHeight(tileWidth);
   const rowHeight = tileHeight + GAP;
-  const height = Math.max(0, Math.ceil(pageCount / COLUMN_COUNT) * rowHeight - GAP);
-  return { tileWidth, tileHeight, thumbnailHeight, rowHeight, height, pageCount };
+  const height = Math.max(0, Math.ceil(itemCount / columnCount) * rowHeight - GAP);
+  return { columnCount, itemCount, tileWidth, tileHeight, rowHeight, height };
 }
 
 export function getTileOrigin(index: number, layout: GridLayout): Point {
   'worklet';
   return {
-    x: (index % COLUMN_COUNT) * (layout.tileWidth + GAP),
-    y: Math.floor(index / COLUMN_COUNT) * layout.rowHeight,
+    x: (index % layout.columnCount) * (layout.tileWidth + GAP),
+    y: Math.floor(index / layout.columnCount) * layout.rowHeight,
   };
 }
 
 /** The index of the tile whose origin is nearest to `point`. */
 export function findNearestIndex(point: Point, layout: GridLayout): number {
   'worklet';
-  const column = clamp(Math.round(point.x / (layout.tileWidth + GAP)), 0, COLUMN_COUNT - 1);
-  const lastRow = Math.ceil(layout.pageCount / COLUMN_COUNT) - 1;
+  const column = clamp(Math.round(point.x / (layout.tileWidth + GAP)), 0, layout.columnCount - 1);
+  const lastRow = Math.ceil(layout.itemCount / layout.columnCount) - 1;
   const row = clamp(Math.round(point.y / layout.rowHeight), 0, lastRow);
-  return Math.min(row * COLUMN_COUNT + column, layout.pageCount - 1);
+  return Math.min(row * layout.columnCount + column, layout.itemCount - 1);
 }
 
 /** Whether the tile at `index` is in or next to a viewport that starts in `firstVisibleRow`. */
@@ -53,18 +54,18 @@ export function isNearViewport(
   { firstVisibleRow, viewportHeight }: { firstVisibleRow: number; viewportHeight: number },
   layout: GridLayout,
 ): boolean {
-  const row = Math.floor(index / COLUMN_COUNT);
+  const row = Math.floor(index / layout.columnCount);
   const lastVisibleRow = firstVisibleRow + Math.ceil(viewportHeight / layout.rowHeight);
   return row >= firstVisibleRow - OVERSCAN_ROW_COUNT && row <= lastVisibleRow + OVERSCAN_ROW_COUNT;
 }
 
-export interface PageMove {
+export interface TileMove {
   fromIndex: number;
   toIndex: number;
 }
 
 /** Where the tile at `index` is drawn while `move` is being dragged. */
-export function getDisplayIndex(index: number, move: PageMove | undefined): number {
+export function getDisplayIndex(index: number, move: TileMove | undefined): number {
   if (!move) return index;
   if (index === move.fromIndex) return move.toIndex;
   if (index > move.fromIndex && index <= move.toIndex) return index - 1;

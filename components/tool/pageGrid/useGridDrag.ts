@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '@/domain/geometry';
 
-import { findNearestIndex, getTileOrigin, type GridLayout, type PageMove } from './gridLayout';
+import { findNearestIndex, getTileOrigin, type GridLayout, type TileMove } from './gridLayout';
 
 /** The scroll speed, in dp per ms, when a dragged tile is wholly outside the viewport. */
 const MAX_SCROLL_SPEED = 2.5;
@@ -24,16 +24,16 @@ export interface GridViewport {
   gridTop: number;
 }
 
-export type PageDrag = ReturnType<typeof usePageDrag>;
+export type GridDrag = ReturnType<typeof useGridDrag>;
 
 /** Follows one dragged tile on the UI thread, and scrolls while it crosses the viewport's edge. */
-export function usePageDrag(
+export function useGridDrag(
   layout: GridLayout,
   { scrollRef, scrollOffset, height, gridTop }: GridViewport,
-  onDrop: (move: PageMove) => void,
+  onDrop: (move: TileMove) => void,
 ) {
-  const [move, setMove] = useState<PageMove>();
-  const active = useSharedValue<(PageMove & { startOffset: number }) | undefined>(undefined);
+  const [move, setMove] = useState<TileMove>();
+  const active = useSharedValue<(TileMove & { startOffset: number }) | undefined>(undefined);
   const translation = useSharedValue({ x: 0, y: 0 });
   /** The origin of the dragged tile in the grid. */
   const origin = useSharedValue({ x: 0, y: 0 });
@@ -71,7 +71,7 @@ export function usePageDrag(
   const isDragging = move !== undefined;
   useEffect(() => autoScroll.setActive(isDragging), [autoScroll, isDragging]);
 
-  function finishMove(finishedMove: PageMove, isCancelled: boolean) {
+  function finishMove(finishedMove: TileMove, isCancelled: boolean) {
     setMove(undefined);
     if (!isCancelled) onDrop(finishedMove);
   }
