@@ -6,10 +6,11 @@ import type { GridDrag } from './useGridDrag';
 export function useDragGesture(
   { startDrag, updateDrag, endDrag }: GridDrag,
   index: number,
-  activation: { activateAfterLongPress: number } | { minDistance: number },
+  activation: { activateAfterLongPress?: number; minDistance?: number },
 ) {
   return usePanGesture({
-    ...activation,
+    activateAfterLongPress: activation.activateAfterLongPress,
+    minDistance: activation.minDistance,
     maxPointers: 1,
     onActivate: () => {
       'worklet';
