@@ -5,14 +5,13 @@ import { PageThumbnail } from '@/components/files/Thumbnail';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import type { ResultFile, Source } from '@/domain/files';
 
-import { showFullScreenPreview } from './showFullScreenPreview';
+import { showFullScreenPreview, type PreviewOptions } from './showFullScreenPreview';
 
 const THUMBNAIL_SIDE_PX = 360;
 
-/** The pages of a result in a virtualised row. A tap opens that page full screen. */
-export function PageStrip({ result, original }: { result: ResultFile; original?: Source }) {
+/** The pages of a file in a virtualised row. A tap opens that page full screen. */
+export function PageStrip({ result, original }: Omit<PreviewOptions, 'pageIndex'>) {
   const { t } = useTranslation();
   return (
     <FlatList

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeFile, getSourceFacts } from '@/components/files/describeFile';
@@ -9,21 +10,28 @@ import type { Source } from '@/domain/files';
 
 export function SourceRow({
   source,
-  trailing,
-}: { source: Source } & Pick<ListRowProps, 'trailing'>) {
+  ...rowProps
+}: { source: Source } & Pick<ListRowProps, 'trailing' | 'onPress'>) {
   const { t } = useTranslation();
   return (
     <ListRow
+      {...rowProps}
       isFileName
       title={source.name}
       subtitle={describeFile(t, getSourceFacts(source))}
       leading={<PageThumbnail file={source} />}
-      trailing={trailing}
     />
   );
 }
 
-export function SourceCard({ source, onChange }: { source: Source; onChange?(): void }) {
+interface SourceCardProps {
+  source: Source;
+  onChange?(): void;
+  /** More rows, below the source. */
+  children?: ReactNode;
+}
+
+export function SourceCard({ source, onChange, children }: SourceCardProps) {
   const { t } = useTranslation();
   return (
     <Card isList>
@@ -33,6 +41,7 @@ export function SourceCard({ source, onChange }: { source: Source; onChange?(): 
           onChange && <Button variant="text" label={t('common.change')} onPress={onChange} />
         }
       />
+      {children}
     </Card>
   );
 }

@@ -12,10 +12,12 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showSheet, useIsSheetVisible } from '@/components/ui/showSheet';
 import { Text } from '@/components/ui/Text';
 import { OVERLAYS, SPACING } from '@/constants/theme';
-import type { ResultFile, Source } from '@/domain/files';
+import type { Source } from '@/domain/files';
+import type { PreviewFile } from '@/hooks/usePreview';
 
-interface PreviewOptions {
-  result: ResultFile;
+export interface PreviewOptions {
+  /** A result, or a source with its page count. */
+  result: PreviewFile & { name: string; pageCount: number };
   /** An input with the same pages as `result`, to compare with. */
   original?: Source;
   pageIndex?: number;

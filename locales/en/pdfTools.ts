@@ -1,1 +1,78 @@
-export const pdfTools = {};
+export const pdfTools = {
+  subtitle: 'Everything works offline',
+  groups: { pages: 'Pages', convert: 'Convert', mark: 'Mark', protect: 'Protect' },
+  chooseAnother: 'Choose another PDF',
+  pagesOver: 'Some pages can’t be made this small and stay readable. Go back to raise the limit.',
+  limit: { title: 'Size limit', none: 'None', under: 'Under {{maximum}}' },
+  merge: {
+    hint: 'Joined from top to bottom. Drag or tap a file to move it.',
+    needsMore: 'Add at least one more PDF or photo.',
+    add: 'Add files',
+    remove: 'Remove {{name}}',
+    removed: 'File removed',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moveToTop: 'Move to the top',
+    moveToBottom: 'Move to the bottom',
+  },
+  split: {
+    mode: 'How to split',
+    modes: { ranges: 'Ranges', everyPage: 'Every page', size: 'By size' },
+    rangeLabel: 'Pages (1–{{pageCount}})',
+    rangeHint: 'Each range becomes its own PDF. “4-” runs to the last page.',
+    part_one: 'Page {{range}}',
+    part_other: 'Pages {{range}}',
+    everyPageHint: 'You get {{pageCount}} PDFs of one page each.',
+    sizeHint: 'The pages are compressed and divided, in order, so that each PDF fits.',
+    rangesOver: 'Some files are over the limit. Go back and use shorter ranges, or split by size.',
+    errors: {
+      empty: 'Type the pages you need, like 1-3, 5.',
+      malformed: '“{{rangeText}}” is not a page or a range. Type it like 1-3, 5.',
+      reversed: '“{{rangeText}}” runs backwards. Put the smaller number first.',
+      outOfBounds: '“{{rangeText}}” is not in this PDF. It has pages 1 to {{pageCount}}.',
+    },
+    onePage: {
+      title: 'This PDF has only one page',
+      message: 'There is nothing to split. To make it smaller, use Compress to KB.',
+    },
+  },
+  organize: {
+    mode: 'What to do with the pages',
+    modes: { arrange: 'Arrange', extract: 'Extract pages' },
+    rotateAll: 'Rotate all',
+    noPages: 'A PDF needs at least one page',
+    restore: 'Bring all pages back',
+  },
+  imagesToPdf: {
+    pageSize: 'Page size',
+    pageSizes: { a4: 'A4 pages', fitted: 'Fit to photo' },
+    add: 'Add photos',
+  },
+  lock: {
+    password: 'New password',
+    passwordHint: 'At least {{minimum}} characters',
+    confirmation: 'Type it again',
+    replacesPassword: 'The new password replaces the one this PDF has now.',
+    notRecoverable: 'Note the password down. The app doesn’t keep it and can’t recover it.',
+    formsRefuse: 'Many forms refuse a locked PDF, so keep your original too.',
+    errors: {
+      tooShort: 'Use at least {{minimum}} characters.',
+      tooLong: 'This password is too long for a PDF. Use a shorter one.',
+      mismatch: 'The two passwords don’t match.',
+    },
+  },
+  unlock: {
+    password: {
+      title: 'The password is correct',
+      message: 'Tap Run for a copy that opens without it.',
+    },
+    restrictions: {
+      title: 'This PDF opens, but is still protected',
+      message: 'Some forms refuse such files. Tap Run for a copy without the protection.',
+    },
+    none: {
+      title: 'This PDF has no password',
+      message: 'There is nothing to unlock. You can use it as it is.',
+    },
+  },
+};

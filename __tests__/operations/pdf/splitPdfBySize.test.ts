@@ -1,0 +1,43 @@
+import { randomBytes } from 'node:crypto';
+
+import { splitPdfBySize } from '@/operations/pdf/splitPdfBySize';
+
+import { createLabelledPdf } from '../../support/pdfTools/fixtures';
+import { setUpPdfOperations } from '../../support/pdfTools/setUpPdfOperations';
+
+const { getContext, importPdf, readResult } = setUpPdfOperations();
+
+const LIMIT = { maxKB: 20 };
+
+/** Each page holds about its entry of `pageSizesKB` in incompressible text. */
+async function importDensePdf(pageSizesKB: number[]) {
+  const pdf = await createLabelledPdf('A', pageSizesKB.length);
+  pageSizesKB.forEach((sizeKB, pageIndex) => {
+    const lines = Array.from({ length: sizeKB * 9 }, () => randomBytes(84).toString('base64'));
+    pdf.getPage(pageIndex).drawText(lines.join('\n'), { x: 5, y: 290, size: 1, lineHeight: 1 });
+  });
+  return importPdf(pdf);
+}
+
+test('splitPdfBySize writes parts that each fit when page sizes are uneven', async () => {
+  const source = await importDensePdf([12, 12, 1, 1, 1, 1, 12, 1]);
+  const results = await splitPdfBySize(source, LIMIT, getContext());
+  expect(Math.max(...results.map(({ sizeBytes }) => sizeBytes))).toBeLessThanOrEqual(20 * 1024);
+});
+
+test('splitPdfBySize keeps every page once, in order', async () => {
+  const results = await splitPdfBySize(await importDensePdf([12, 12, 1, 1]), LIMIT, getContext());
+  const parts = await Promise.all(results.map(readResult));
+  const labels = parts.flatMap(({ pages }) => pages.map(({ texts }) => texts[0].text));
+  expect(labels).toEqual(['A 1', 'A 2', 'A 3', 'A 4']);
+});
+
+test('splitPdfBySize writes one file when the whole PDF fits', async () => {
+  const results = await splitPdfBySize(await importDensePdf([1, 1, 1]), LIMIT, getContext());
+  expect(results).toMatchObject([{ pageCount: 3 }]);
+});
+
+test('splitPdfBySize returns a page that cannot fit as a file of its own', async () => {
+  const results = await splitPdfBySize(await importDensePdf([1, 30]), LIMIT, getContext());
+  expect(results.map(({ name }) => name)).toEqual(['Marks_p1.pdf', 'Marks_p2.pdf']);
+});
