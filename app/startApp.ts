@@ -31,7 +31,6 @@ export async function resumePendingTool({ pickers }: Services): Promise<void> {
   if (!pendingTool) return;
   const files = await pickers.getPendingPhotos();
   if (files.length === 0) return;
-  navigationRef.dispatch(
-    StackActions.push(pendingTool.toolId, { files, kitSlot: pendingTool.kitSlot }),
-  );
+  const { toolId, ...params } = pendingTool;
+  navigationRef.dispatch(StackActions.push(toolId, { ...params, files }));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { photoRuleSchema } from '@/domain/photoRule';
 import { toolIdSchema } from '@/domain/records';
 
 import { readRecords, removeRecord, writeRecord } from './storage';
@@ -10,6 +11,7 @@ const PENDING_TOOL_KEY = 'pendingTool';
 const pendingToolSchema = z.object({
   toolId: toolIdSchema,
   kitSlot: z.object({ kitId: z.string(), slotId: z.string() }).optional(),
+  photoRule: photoRuleSchema.optional(),
 });
 
 export type PendingTool = z.infer<typeof pendingToolSchema>;

@@ -31,7 +31,7 @@ export function useTool<Result>({
 }: ToolOptions = {}) {
   const services = useServices();
   const route = useToolRoute();
-  const { toolId, kitSlot } = route;
+  const { toolId, kitSlot, photoRule } = route;
   const { kinds, multiple } = TOOLS[toolId];
   const jobDirectory = useJobDirectory();
   const importJob = useJob<Source[]>(jobDirectory);
@@ -61,7 +61,11 @@ export function useTool<Result>({
   async function pick(request: Partial<PickRequest> = {}) {
     if (isPicking.current) return undefined;
     isPicking.current = true;
-    const result = await pickFiles({ kinds, multiple, ...request }, { toolId, kitSlot }, services);
+    const result = await pickFiles(
+      { kinds, multiple, ...request },
+      { toolId, kitSlot, photoRule },
+      services,
+    );
     isPicking.current = false;
     return result;
   }

@@ -26,14 +26,16 @@ interface ChipProps {
   label: string;
   icon?: IconName;
   isSelected: boolean;
+  /** `checkbox` for a chip that is on or off by itself. */
+  role?: 'radio' | 'checkbox';
   onPress(): void;
 }
 
-export function Chip({ label, icon, isSelected, onPress }: ChipProps) {
+export function Chip({ label, icon, isSelected, role = 'radio', onPress }: ChipProps) {
   const styles = useStyles();
   return (
     <SpringPressable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       aria-label={label}
       hitSlop={SPACING.xs}

@@ -1,7 +1,10 @@
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface RadioRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'isInset'> {
+interface RadioRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'leading' | 'trailing' | 'isInset'
+> {
   isSelected: boolean;
   onPress(): void;
 }

@@ -9,7 +9,7 @@ import { PasswordField, TextField, type TextFieldProps } from './TextField';
 
 interface TextPrompt extends Pick<
   TextFieldProps,
-  'label' | 'hint' | 'placeholder' | 'multiline' | 'keyboardType'
+  'label' | 'hint' | 'placeholder' | 'multiline' | 'keyboardType' | 'maxLength'
 > {
   title: string;
   subtitle?: string;

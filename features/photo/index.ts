@@ -1,3 +1,5 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const photoScreens: StackScreens = {};
+import { PhotoScreen } from './screens/PhotoScreen';
+
+export const photoScreens: StackScreens = { photo: PhotoScreen };

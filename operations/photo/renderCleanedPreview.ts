@@ -7,12 +7,17 @@ import { renderPreview } from '../renderPreview';
 const PREVIEW_SIDE_PX = 1400;
 const PREVIEW_QUALITY = 85;
 
+export interface CleanedPreview {
+  uri: string;
+  hasInk: boolean;
+}
+
 /** Writes the whole picture after the clean-up, for the cropper to show. */
 export async function renderCleanedPreview(
   source: ImageSource,
   subject: InkSubject,
   context: OperationContext,
-): Promise<{ uri: string; hasInk: boolean }> {
+): Promise<CleanedPreview> {
   const options = { pageIndex: 0, maxSidePx: PREVIEW_SIDE_PX };
   const { uri: inputUri, ...size } = await renderPreview(source, options, context);
   const outputUri = createJobUri(context, 'jpg');

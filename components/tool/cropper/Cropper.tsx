@@ -15,7 +15,7 @@ import { CropButtons } from './CropButtons';
 import { FreeCropArea } from './FreeCropArea';
 import { LockedCropArea } from './LockedCropArea';
 
-export const CROP_PREVIEW_SIDE_PX = 1600;
+const CROP_PREVIEW_SIDE_PX = 1600;
 
 const FRAME_MARGIN = SPACING.lg;
 const HINT_BAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.lg;

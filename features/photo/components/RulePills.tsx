@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import type { PhotoRule } from '@/domain/photoRule';
+
+import { describeRule } from '../describeRule';
+
+export function RulePills({ rule }: { rule: PhotoRule }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="sm" style={styles.row}>
+      {[...describeRule(t, rule), 'JPG'].map((label) => (
+        <Pill key={label} label={label} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { justifyContent: 'center' } });

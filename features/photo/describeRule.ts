@@ -1,0 +1,33 @@
+import type { TFunction } from 'i18next';
+
+import type { IconName } from '@/constants/icons';
+import { formatLimit } from '@/domain/formatSize';
+import type { PhotoRule, PhotoSize, PhotoSubject } from '@/domain/photoRule';
+
+export const SUBJECT_ICONS: Record<PhotoSubject, IconName> = {
+  portrait: 'account-box-outline',
+  signature: 'signature-freehand',
+  thumb: 'fingerprint',
+  declaration: 'text-box-edit-outline',
+  other: 'image-outline',
+};
+
+function describeSize(t: TFunction, size: PhotoSize): string[] {
+  switch (size.kind) {
+    case 'exact':
+      return [t('photo.rule.pixels', { width: size.width, height: size.height })];
+    case 'ratio':
+      return [t('photo.rule.minPixels', { width: size.minWidth, height: size.minHeight })];
+    case 'any':
+      return [];
+  }
+}
+
+/** Short phrases for the pixels, if the rule has any, and for the KB range. */
+export function describeRule(t: TFunction, { size, limit }: PhotoRule): string[] {
+  const maximum = formatLimit(limit.maxKB);
+  const range = limit.minKB
+    ? t('result.range', { minimum: formatLimit(limit.minKB), maximum })
+    : t('photo.rule.under', { maximum });
+  return [...describeSize(t, size), range];
+}
