@@ -79,6 +79,7 @@ export function readStructure(file: PdfFile) {
   // A copy without object streams, and without unreferenced objects.
   const plainArgs = ['--decrypt', '--object-streams=disable', file.filePath, '-'];
   const plainPdf = runTool('qpdf', [`--password=${file.password ?? ''}`, ...plainArgs], statuses);
+  const plainText = plainPdf.toString('latin1');
   // qpdf fails on the `acroform` key of some files that have no form.
   const keys = plainPdf.includes('/AcroForm') ? ['outlines', 'acroform'] : ['outlines'];
   const jsonOptions = ['--json', ...keys.map((key) => `--json-key=${key}`)];
@@ -88,8 +89,8 @@ export function readStructure(file: PdfFile) {
     formValues: json.acroform?.fields
       .filter(({ fieldtype }) => fieldtype !== '/Sig')
       .map(({ fullname, value }) => [fullname, value]),
-    linkCount: plainPdf.toString('latin1').match(/\/Subtype \/Link\b/g)?.length ?? 0,
-    urls: runPoppler('pdfinfo', file, ['-url']).toString(),
+    linkCount: plainText.match(/\/Subtype \/Link\b/g)?.length ?? 0,
+    urls: plainText.match(/\/URI \(.*?\)/g)?.sort(),
     hasSignature: plainPdf.includes('/ByteRange'),
   };
 }
