@@ -1,19 +1,14 @@
-import { t } from 'i18next';
-
 import { throwIfAborted } from '@/domain/errors';
-import { getUniqueName, isSameName } from '@/domain/fileNames';
 import { getDaysLeft } from '@/domain/trash';
 import type { DownloadsService, FileService } from '@/services/files';
 import type { ProfileRecord } from '@/stores/createProfileCollection';
 import { fileRecords } from '@/stores/fileRecords';
-import { loadProfileCollections, PROFILE_COLLECTIONS } from '@/stores/profileCollections';
-import { useProfileStore } from '@/stores/profiles';
-import { useSettingsStore } from '@/stores/settings';
+import { PROFILE_COLLECTIONS } from '@/stores/profileCollections';
 
 import type { OperationContext } from './context';
 import { moveToTrash, removeFileAndRecord } from './libraryFiles';
 import { getTrashUri } from './locations';
-import { completeInterruptedMoves, createProfile } from './profiles';
+import { completeInterruptedMoves, recoverProfile } from './profiles';
 import { recoverFiles } from './recoverFiles';
 import { removeOrphanScanDrafts } from './scanDrafts';
 import { withStorageLock } from './storageLock';
@@ -21,19 +16,11 @@ import { withStorageLock } from './storageLock';
 /** Records read under one hold of the lock, which bounds how long a user's action waits. */
 const RECORD_BATCH_SIZE = 50;
 
-/** Recreates, under the same id, each profile that has records but whose own was quarantined. */
+/** Recreates each profile that has records but whose own was quarantined. */
 async function recoverProfiles(downloads: DownloadsService): Promise<void> {
   const entries = await Promise.all(PROFILE_COLLECTIONS.map((collection) => collection.listIds()));
   for (const profileId of new Set(entries.flat().map((entry) => entry.profileId))) {
-    const { profiles } = useProfileStore.getState();
-    if (profiles.some((profile) => profile.id === profileId)) continue;
-    const name = await getUniqueName(t('profiles.recoveredName'), (candidate) =>
-      profiles.some((profile) => isSameName(profile.name, candidate)),
-    );
-    await createProfile(profileId, name, downloads);
-    if (useSettingsStore.getState().settings.activeProfileId === profileId) {
-      await loadProfileCollections(profileId);
-    }
+    await recoverProfile(profileId, downloads);
   }
 }
 

@@ -1,4 +1,6 @@
-import { isSameName } from '@/domain/fileNames';
+import { t } from 'i18next';
+
+import { getUniqueName, isSameName } from '@/domain/fileNames';
 import { getUniqueDirectoryName, normalizeProfileName } from '@/domain/profileNames';
 import { DEFAULT_PROFILE_ID, type Profile } from '@/domain/records';
 import { createId } from '@/services/createId';
@@ -28,8 +30,7 @@ function chooseDirectoryName(name: string, downloads: DownloadsService, ownName?
   });
 }
 
-/** Requires the storage lock. */
-export async function createProfile(id: string, text: string, downloads: DownloadsService) {
+async function createProfile(id: string, text: string, downloads: DownloadsService) {
   const name = normalizeProfileName(text);
   const profile: Profile = {
     id,
@@ -44,6 +45,19 @@ export async function createProfile(id: string, text: string, downloads: Downloa
 
 export function addProfile(name: string, downloads: DownloadsService): Promise<Profile> {
   return withStorageLock(() => createProfile(createId(), name, downloads));
+}
+
+/** Recreates the profile with `profileId` unless it exists. Requires the storage lock. */
+export async function recoverProfile(profileId: string, downloads: DownloadsService) {
+  const { profiles } = useProfileStore.getState();
+  if (profiles.some((profile) => profile.id === profileId)) return;
+  const name = await getUniqueName(t('profiles.recoveredName'), (candidate) =>
+    profiles.some((profile) => isSameName(profile.name, candidate)),
+  );
+  await createProfile(profileId, name, downloads);
+  if (useSettingsStore.getState().settings.activeProfileId === profileId) {
+    await loadProfileCollections(profileId);
+  }
 }
 
 /** Later saves go to a directory with the new name. Earlier copies in Downloads do not move. */

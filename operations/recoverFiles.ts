@@ -5,15 +5,14 @@ import { getErrorCode, throwIfAborted } from '@/domain/errors';
 import { buildDatedStem, buildFileName, splitFileName } from '@/domain/fileNames';
 import { JPEG_MIME, PDF_MIME } from '@/domain/files';
 import type { FileRecord } from '@/domain/records';
-import type { DirectoryEntry } from '@/services/files';
-import { joinUri } from '@/services/files';
+import { joinUri, type DirectoryEntry } from '@/services/files';
 import { fileRecords } from '@/stores/fileRecords';
-import { findProfile, useProfileStore } from '@/stores/profiles';
 
 import type { OperationContext } from './context';
 import { importSource } from './importSource';
 import { getUniqueLibraryName } from './libraryFiles';
 import { buildRecordPath, LIBRARY_DIRECTORY_NAME, TRASH_DIRECTORY_NAME } from './locations';
+import { recoverProfile } from './profiles';
 import { writeThumbnail } from './saveResult';
 import { withStorageLock } from './storageLock';
 
@@ -21,8 +20,7 @@ type FileContent = Pick<FileRecord, 'pageCount' | 'width' | 'height' | 'isLocked
 
 interface Orphan extends DirectoryEntry {
   id: string;
-  /** The profile that saved the file. It may have been deleted since. */
-  savedByProfileId: string;
+  profileId: string;
   isInTrash: boolean;
 }
 
@@ -43,8 +41,8 @@ async function inspectOrphan(orphan: Orphan, context: OperationContext): Promise
 }
 
 async function recoverFile(orphan: Orphan, context: OperationContext): Promise<void> {
-  const { id, savedByProfileId } = orphan;
-  const profileId = findProfile(useProfileStore.getState().profiles, savedByProfileId).id;
+  const { id, profileId } = orphan;
+  await recoverProfile(profileId, context.services.downloads);
   const mime = orphan.name.endsWith('.pdf') ? PDF_MIME : JPEG_MIME;
   const savedAt = new Date(orphan.modifiedAtMs);
   const name = buildFileName(buildDatedStem(t('library.recoveredName'), savedAt), mime);
@@ -52,7 +50,7 @@ async function recoverFile(orphan: Orphan, context: OperationContext): Promise<v
     id,
     profileId,
     name: await getUniqueLibraryName(name, { id, profileId }),
-    uri: buildRecordPath({ id, profileId: savedByProfileId, mime }),
+    uri: buildRecordPath({ id, profileId, mime }),
     mime,
     sizeBytes: await context.services.files.getSize(orphan.uri),
     ...(await inspectOrphan(orphan, context)),
@@ -76,7 +74,7 @@ async function recoverDirectory(
   // `knownIds` lacks the files that were saved or moved after it was read.
   const currentIds = new Set((await fileRecords.listIds()).map(({ id }) => id));
   for (const candidate of candidates.filter(({ id }) => !currentIds.has(id))) {
-    await recoverFile({ ...candidate, savedByProfileId: directory.name, isInTrash }, context);
+    await recoverFile({ ...candidate, profileId: directory.name, isInTrash }, context);
   }
 }
 

@@ -17,9 +17,18 @@ function parseRecord<T>(json: string, schema: z.ZodType<T>): T | undefined {
   }
 }
 
+async function setItem(key: string, json: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, json);
+  } catch (error) {
+    if (!DISK_FULL_PATTERN.test(String(error))) throw error;
+    throw new AppError('storageFull', `no space to write key ${key}`, { cause: error });
+  }
+}
+
 /** Moves an invalid value to its own key, so that no later write replaces it. */
 async function quarantineRecord(key: string, json: string): Promise<void> {
-  await AsyncStorage.setItem(`${QUARANTINE_PREFIX}${Date.now()}:${key}`, json);
+  await setItem(`${QUARANTINE_PREFIX}${Date.now()}:${key}`, json);
   await AsyncStorage.removeItem(key);
 }
 
@@ -41,13 +50,7 @@ export async function readRecords<T>(keys: string[], schema: z.ZodType<T>): Prom
 }
 
 export async function writeRecord<T>(key: string, schema: z.ZodType<T>, record: T): Promise<void> {
-  const json = JSON.stringify({ version: FORMAT_VERSION, data: schema.parse(record) });
-  try {
-    await AsyncStorage.setItem(key, json);
-  } catch (error) {
-    if (!DISK_FULL_PATTERN.test(String(error))) throw error;
-    throw new AppError('storageFull', `no space to write key ${key}`, { cause: error });
-  }
+  await setItem(key, JSON.stringify({ version: FORMAT_VERSION, data: schema.parse(record) }));
 }
 
 export function removeRecord(key: string): Promise<void> {
