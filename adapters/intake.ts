@@ -63,13 +63,13 @@ export function createIntakeService(files: FileService, copies: PickedCopies): I
     subscribe(listener) {
       async function reportLaunchIntent() {
         const uris = takeIntentUris(Linking.getLinkingURL());
-        if (uris && !(await isExpired(uris))) listener(await readShare(uris));
+        if (uris && !(await isExpired(uris))) listener(readShare(uris));
       }
 
       // expo-sharing announces a later SEND or SEND_MULTIPLE as the URL <scheme>://expo-sharing.
-      async function reportNewIntent({ url }: { url: string }) {
+      function reportNewIntent({ url }: { url: string }) {
         const uris = takeIntentUris(url);
-        if (uris) listener(await readShare(uris));
+        if (uris) listener(readShare(uris));
       }
 
       void reportLaunchIntent();

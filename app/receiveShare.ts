@@ -36,7 +36,10 @@ function interruptWithTool(toolId: ToolId, files: PickedFile[]): void {
   });
 }
 
-export async function receiveShare(share: IncomingShare, services: Services): Promise<void> {
+export async function receiveShare(
+  share: Promise<IncomingShare>,
+  services: Services,
+): Promise<void> {
   await waitUntilNavigatorReady();
   const choice = await chooseToolForShare(share, services);
   if (choice) interruptWithTool(choice.toolId, choice.files);

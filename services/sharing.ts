@@ -17,6 +17,9 @@ export interface SharingService {
 export type IncomingShare = { files: PickedFile[] } | { error: unknown };
 
 export interface IntakeService {
-  /** Reports the share that launched the app, then each later one. Returns the unsubscribe. */
-  subscribe(listener: (share: IncomingShare) => void): () => void;
+  /**
+   * Reports the share that launched the app, then each later one, as it arrives. `share` resolves
+   * when its files are copied, and never rejects. Returns the unsubscribe.
+   */
+  subscribe(listener: (share: Promise<IncomingShare>) => void): () => void;
 }

@@ -54,7 +54,7 @@ const createPayload = (name: string): Payload => ({
 
 async function startApp(): Promise<IncomingShare[]> {
   const shares: IncomingShare[] = [];
-  intake.subscribe((share) => shares.push(share));
+  intake.subscribe(async (share) => shares.push(await share));
   await flushPromises();
   return shares;
 }

@@ -19,7 +19,7 @@ function createTextFile(name: string) {
   return getContext().services.createPickedFile(Buffer.from('text'), name);
 }
 
-async function sendShare(share: IncomingShare) {
+async function sendShare(share: IncomingShare | Promise<IncomingShare>) {
   await act(() => getContext().services.intake.receiveShare(share));
 }
 
@@ -58,6 +58,18 @@ test('receiveShare explains a text or link share', async () => {
 test('receiveShare shows the cause of a failed copy', async () => {
   await sendShare({ error: new AppError('storageFull', 'test') });
   expect(await screen.findByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('receiveShare shows progress until a slow copy ends', async () => {
+  let finishCopy = () => {};
+  await sendShare(
+    new Promise((resolve) => {
+      finishCopy = () => resolve({ files: [] });
+    }),
+  );
+  await screen.findByText('Getting the shared files…');
+  await act(finishCopy);
+  expect(screen.queryByText('Getting the shared files…')).toBeNull();
 });
 
 test('receiveShare releases only the rejected file while its sheet is open', async () => {

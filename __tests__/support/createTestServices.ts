@@ -39,7 +39,7 @@ export interface TestSharingService extends SharingService {
 }
 
 export interface TestIntakeService extends IntakeService {
-  receiveShare(share: IncomingShare): void;
+  receiveShare(share: IncomingShare | Promise<IncomingShare>): void;
 }
 
 export interface TestServices extends Services {
@@ -150,12 +150,12 @@ function createSharingService(): TestSharingService {
 }
 
 function createIntakeService(): TestIntakeService {
-  const listeners = new Set<(share: IncomingShare) => void>();
+  const listeners = new Set<(share: Promise<IncomingShare>) => void>();
   return {
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    receiveShare: (share) => listeners.forEach((listener) => listener(share)),
+    receiveShare: (share) => listeners.forEach((listener) => listener(Promise.resolve(share))),
   };
 }

@@ -12,6 +12,7 @@ import type { IncomingShare } from '@/services/sharing';
 
 import { describeRejections } from './describeRejections';
 import { ShareSummary } from './ShareSummary';
+import { waitForCopies } from './waitForCopies';
 
 /** Explains a share that has no accepted file. */
 async function showRejections(rejected: RejectedFile[], { system }: Services): Promise<void> {
@@ -34,13 +35,14 @@ function releaseFiles(files: PickedFile[], { pickers }: Services) {
 }
 
 /**
- * Asks which tool opens the supported files of `share`. The tool then owns the returned `files`;
+ * Asks which tool opens the supported files of a share. The tool then owns the returned `files`;
  * every other temporary copy is released here.
  */
 export async function chooseToolForShare(
-  share: IncomingShare,
+  pendingShare: Promise<IncomingShare>,
   services: Services,
 ): Promise<{ toolId: ToolId; files: PickedFile[] } | undefined> {
+  const share = await waitForCopies(pendingShare);
   if ('error' in share) {
     await showError(getErrorCode(share.error), services.system);
     return undefined;

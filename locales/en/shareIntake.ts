@@ -1,4 +1,5 @@
 export const shareIntake = {
+  receiving: 'Getting the shared files…',
   origin: '{{size}} · from another app',
   skipped_one: '1 file is left out',
   skipped_other: '{{count}} files are left out',

@@ -1,6 +1,7 @@
 import type { en } from '../en';
 
 export const shareIntake: typeof en.shareIntake = {
+  receiving: 'शेयर की गई फ़ाइलें आ रही हैं…',
   origin: '{{size}} · दूसरे ऐप से',
   skipped_one: '1 फ़ाइल नहीं ली गई',
   skipped_other: '{{count}} फ़ाइलें नहीं ली गईं',
