@@ -1,3 +1,5 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const copyTextScreens: StackScreens = {};
+import { CopyTextScreen } from './screens/CopyTextScreen';
+
+export const copyTextScreens: StackScreens = { copyText: CopyTextScreen };

@@ -1,3 +1,5 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const qrReaderScreens: StackScreens = {};
+import { QrReaderScreen } from './screens/QrReaderScreen';
+
+export const qrReaderScreens: StackScreens = { qrReader: QrReaderScreen };

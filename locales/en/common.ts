@@ -6,6 +6,8 @@ export const common = {
   cancel: 'Cancel',
   change: 'Change',
   close: 'Close',
+  copy: 'Copy',
+  copied: 'Copied',
   delete: 'Delete',
   done: 'Done',
   notNow: 'Not now',

@@ -8,6 +8,8 @@ export const common: typeof en.common = {
   cancel: 'रद्द करें',
   change: 'बदलें',
   close: 'बंद करें',
+  copy: 'कॉपी करें',
+  copied: 'कॉपी हो गया',
   delete: 'हटाएँ',
   done: 'हो गया',
   notNow: 'अभी नहीं',
