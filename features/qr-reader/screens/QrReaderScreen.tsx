@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { ToolFlow } from '@/components/tool/ToolFlow';
 import { useTool } from '@/components/tool/useTool';
 import { readBarcodes } from '@/operations/recognize';
@@ -14,18 +16,27 @@ export function QrReaderScreen() {
     },
   });
   const pickPhoto = () => tool.pickSources({ picker: 'gallery' });
+  // A tool opened with a photo asks for the camera only when the user chooses it.
+  const [usesCamera, setUsesCamera] = useState(!tool.route.files);
+
+  function returnToCamera() {
+    setUsesCamera(true);
+    tool.job.reset();
+  }
+
+  const renderResults = (barcodes: Barcode[]) => (
+    <BarcodeResults barcodes={barcodes} onScanAgain={returnToCamera} onPickPhoto={pickPhoto} />
+  );
   return (
-    <ToolFlow
-      tool={tool}
-      requiresSource={false}
-      renderResult={(barcodes) => (
-        <BarcodeResults barcodes={barcodes} onScanAgain={tool.job.reset} onPickPhoto={pickPhoto} />
+    <ToolFlow tool={tool} requiresSource={false} renderResult={renderResults}>
+      {usesCamera ? (
+        <CameraStep
+          onBarcode={(barcode) => tool.run(async () => [barcode])}
+          onPickPhoto={pickPhoto}
+        />
+      ) : (
+        renderResults([])
       )}
-    >
-      <CameraStep
-        onBarcode={(barcode) => tool.run(async () => [barcode])}
-        onPickPhoto={pickPhoto}
-      />
     </ToolFlow>
   );
 }
