@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { JPEG_MIME, PDF_MIME, type OutputMime } from '@/domain/files';
 
-const FORMAT_CHOICES = [
-  { value: PDF_MIME, label: 'PDF' },
-  { value: JPEG_MIME, label: 'JPG' },
-] as const;
+export const FORMAT_LABELS: Record<OutputMime, string> = { [PDF_MIME]: 'PDF', [JPEG_MIME]: 'JPG' };
+
+const FORMAT_CHOICES = ([PDF_MIME, JPEG_MIME] as const).map((value) => ({
+  value,
+  label: FORMAT_LABELS[value],
+}));
 
 interface FormatCardProps {
   mime: OutputMime;
@@ -20,18 +24,26 @@ interface FormatCardProps {
 export function FormatCard({ mime, onChange, hint }: FormatCardProps) {
   const { t } = useTranslation();
   return (
-    <Card title={t('scan.format')}>
-      <SegmentedControl<OutputMime>
-        label={t('scan.format')}
-        choices={FORMAT_CHOICES}
-        value={mime}
-        onChange={onChange}
-      />
-      {hint && (
-        <Text variant="caption" color="secondaryText">
-          {hint}
-        </Text>
-      )}
+    <Card>
+      <Row>
+        <Column fill>
+          <Text variant="title">{t('scan.format')}</Text>
+          {hint && (
+            <Text variant="caption" color="secondaryText">
+              {hint}
+            </Text>
+          )}
+        </Column>
+        <SegmentedControl<OutputMime>
+          label={t('scan.format')}
+          choices={FORMAT_CHOICES}
+          value={mime}
+          onChange={onChange}
+          style={styles.control}
+        />
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ control: { width: 148 } });

@@ -16,6 +16,7 @@ export const idCard = {
   frontOnly: 'I need only the front',
   backInSameFile: 'The back is in the same file',
   removeBack: 'Remove the back',
+  backRemoved: 'Back removed',
   privacy: 'Your card stays on this phone. Nothing is uploaded.',
   cropHint: 'Pinch and drag until the card fills the frame',
   shape: 'Shape of the card',

@@ -1,7 +1,7 @@
 import type { en } from '../en';
 
 export const pageGrid: typeof en.pageGrid = {
-  hint: 'क्रम बदलने के लिए पेज दबाकर खींचें। और विकल्पों के लिए टैप करें।',
+  hint: 'पेज दबाकर खींचें, या विकल्पों के लिए टैप करें।',
   page: 'पेज {{number}}',
   rotate: 'पेज {{number}} घुमाएँ',
   delete: 'पेज {{number}} हटाएँ',

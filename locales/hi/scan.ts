@@ -10,7 +10,7 @@ export const scan: typeof en.scan = {
   addPages: 'पेज जोड़ें',
   next: 'आगे',
   crop: 'पेज क्रॉप करें',
-  format: 'किस रूप में सेव करें',
+  format: 'फ़ाइल का प्रकार',
   pdfHint_one: '{{count}} पेज की एक PDF',
   pdfHint_other: 'सभी {{count}} पेज एक PDF में',
   jpgHint_one: '{{count}} JPG फ़ोटो',

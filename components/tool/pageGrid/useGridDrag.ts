@@ -56,13 +56,13 @@ export function useGridDrag(
     'worklet';
     if (!active.get()) return;
     followFinger();
-    const { y } = origin.get();
-    const top = gridTop + y - scrollOffset.get();
+    const visibleTop = scrollOffset.get() - gridTop;
+    const top = origin.get().y - visibleTop;
     const isMovingDown = translation.get().y > 0;
     const overflow = isMovingDown
       ? Math.max(0, top + layout.tileHeight - height)
       : Math.min(0, top);
-    const hasRowsLeft = isMovingDown ? y + layout.tileHeight < layout.height : y > 0;
+    const hasRowsLeft = isMovingDown ? visibleTop + height < layout.height : visibleTop > 0;
     if (overflow === 0 || !hasRowsLeft) return;
     const speed = clamp(overflow / layout.tileHeight, -1, 1) * MAX_SCROLL_SPEED;
     scrollTo(scrollRef, 0, scrollOffset.get() + speed * (timeSincePreviousFrame ?? 0), false);

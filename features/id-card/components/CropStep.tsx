@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CropScreen } from '@/components/tool/cropper/CropScreen';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,7 +33,7 @@ export function CropStep({ card, input }: { card: CardSides; input: SideInput })
         disabled={pageIndex === 0}
         onPress={() => changeInput({ pageIndex: pageIndex - 1 })}
       />
-      <Text variant="row" centered aria-live="polite" style={{ flex: 1 }}>
+      <Text variant="row" centered aria-live="polite" style={styles.pageNumber}>
         {t('common.pageOf', { number: pageIndex + 1, total: pageCount })}
       </Text>
       <IconButton
@@ -65,3 +66,5 @@ export function CropStep({ card, input }: { card: CardSides; input: SideInput })
     />
   );
 }
+
+const styles = StyleSheet.create({ pageNumber: { flex: 1 } });

@@ -11,7 +11,7 @@ import type { ImageSource } from '@/domain/files';
 import { fitInside } from '@/domain/geometry';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-const PREVIEW_BOUNDS = { width: 240, height: 232 };
+const PREVIEW_BOUNDS = { width: 240, height: 204 };
 const SIDE_PREVIEW_PX = 600;
 
 interface LayoutCardProps {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToolHeader } from '@/components/tool/ToolFlow';
@@ -5,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { dismissSnackbar } from '@/components/ui/Snackbar';
 import { useBackStep } from '@/hooks/useBackStep';
 
 import type { CardSide, CardSides } from '../hooks/useCardSides';
@@ -20,6 +22,8 @@ export function SidesStep({ card }: { card: CardSides }) {
   const nextSide = front ? 'back' : 'front';
   const openLayout = () => card.setIsAtLayout(true);
   useBackStep(front && confirmLeave);
+  // An Undo after this step has closed would change sides that a job has already read.
+  useEffect(() => dismissSnackbar, []);
 
   const renderSide = (side: CardSide) => (
     <SideCard

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 
 import { useTool } from '@/components/tool/useTool';
+import { showSnackbar } from '@/components/ui/Snackbar';
 import { CARD_ASPECT_RATIO, isCardShaped } from '@/domain/cardLayout';
 import type { SizeLimit } from '@/domain/compressGoal';
 import { FULL_CROP, type Crop } from '@/domain/crop';
@@ -86,6 +87,13 @@ export function useCardSides() {
     cropBackFromFront({ source, pageIndex, shape }: CardSide) {
       setCropInput({ name: 'back', source, pageIndex, shape });
     },
-    removeBack: () => setSides(({ front }) => ({ front })),
+    removeBack() {
+      setSides({ front: sides.front });
+      const restoreBack = () => setSides((current) => ({ back: sides.back, ...current }));
+      showSnackbar({
+        message: t('idCard.backRemoved'),
+        action: { label: t('common.undo'), onPress: restoreBack },
+      });
+    },
   };
 }

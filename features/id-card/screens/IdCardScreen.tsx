@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackStep } from '@/components/tool/BackStep';
 import { confirmSignatureLoss } from '@/components/tool/confirmSignatureLoss';
-import { FormatCard } from '@/components/tool/FormatCard';
+import { FORMAT_LABELS, FormatCard } from '@/components/tool/FormatCard';
 import { OptionalLimitFields } from '@/components/tool/LimitFields';
 import { ResultView } from '@/components/tool/ResultView';
 import { OptionsScreen, ToolFlow } from '@/components/tool/ToolFlow';
@@ -48,7 +48,7 @@ export function IdCardScreen() {
     return (
       <BackStep onBack={() => card.setIsAtLayout(false)}>
         <OptionsScreen
-          runLabel={t('scan.create', { format: mime === PDF_MIME ? 'PDF' : 'JPG' })}
+          runLabel={t('scan.create', { format: FORMAT_LABELS[mime] })}
           onRun={runLayout}
         >
           <CardTypeCard cardType={cardType} />

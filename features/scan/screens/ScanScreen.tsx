@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackStep } from '@/components/tool/BackStep';
 import { confirmSignatureLoss } from '@/components/tool/confirmSignatureLoss';
 import { CropScreen } from '@/components/tool/cropper/CropScreen';
-import { FormatCard } from '@/components/tool/FormatCard';
+import { FORMAT_LABELS, FormatCard } from '@/components/tool/FormatCard';
 import { OptionalLimitFields } from '@/components/tool/LimitFields';
 import { ResultView } from '@/components/tool/ResultView';
 import { OptionsScreen, ToolFlow } from '@/components/tool/ToolFlow';
@@ -54,7 +54,7 @@ export function ScanScreen() {
     return (
       <BackStep onBack={() => setIsAtOptions(false)}>
         <OptionsScreen
-          runLabel={t('scan.create', { format: isPdf ? 'PDF' : 'JPG' })}
+          runLabel={t('scan.create', { format: FORMAT_LABELS[mime] })}
           onRun={runExport}
         >
           <FormatCard

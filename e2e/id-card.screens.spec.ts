@@ -1,0 +1,40 @@
+import { describeEachVariant, test } from './support';
+import { tapButton } from './support/tapButton';
+
+describeEachVariant(() => {
+  test('shows each state of ID Card', async ({ page, phone, t }) => {
+    const tapRow = (label: string) => tapButton(page, new RegExp(label));
+    const tapRadio = (name: string) => page.getByRole('radio', { name, exact: true }).click();
+    await phone.openApp();
+    await tapRow(t('tools.idCard.title'));
+    await phone.captureScreen('01-start');
+    await tapButton(page, t('idCard.front.add'));
+    await tapRow(t('source.gallery.subtitle'));
+    await phone.answerPickerWithSamples('card-front.jpg');
+    await page.getByText(t('idCard.cropHint')).waitFor();
+    await phone.captureScreen('02-crop');
+    await tapButton(page, t('cropper.useCrop'));
+    await page.getByText(t('idCard.frontOnly')).waitFor();
+    await phone.captureScreen('03-front');
+    await tapButton(page, t('idCard.back.add'));
+    await tapRow(t('source.scanner.subtitle'));
+    await phone.answerPickerWithSamples('card-back.jpg');
+    await page.getByText(t('idCard.type.detected')).waitFor({ timeout: 90_000 });
+    await phone.captureScreen('04-card-size');
+    await tapRow(t('idCard.types.pan'));
+    await phone.captureScreen('05-type');
+    await tapRadio(t('idCard.types.pan'));
+    await tapRadio(t('idCard.layouts.large.title'));
+    await phone.captureScreen('06-large');
+    await phone.pressBack();
+    await phone.captureScreen('07-both-sides');
+    await tapButton(page, t('idCard.chooseLayout'));
+    await tapRadio(t('idCard.layouts.tight.title'));
+    await page.getByText(t('limit.optional'), { exact: true }).click();
+    await tapRadio('50 KB');
+    await tapButton(page, t('scan.create', { format: 'PDF' }));
+    await page.getByText(t('result.fits'), { exact: true }).waitFor({ timeout: 90_000 });
+    await page.locator('img').last().waitFor();
+    await phone.captureScreen('08-result');
+  });
+});

@@ -1,0 +1,40 @@
+import { describeEachVariant, test } from './support';
+import { tapButton } from './support/tapButton';
+
+describeEachVariant(() => {
+  test('shows each state of Scan', async ({ page, phone, t }) => {
+    const tapRow = (label: string) => tapButton(page, new RegExp(label));
+    await phone.openApp();
+    await tapRow(t('tools.scan.title'));
+    await phone.captureScreen('01-start');
+    await tapButton(page, t('scan.start.import'));
+    await tapRow(t('source.document.subtitle'));
+    await phone.answerPickerWithSamples('marksheet.jpg', 'card-front.jpg', 'notice.pdf');
+    await page.getByTestId('sortable-grid').locator('img').nth(3).waitFor();
+    await tapButton(page, t('pageGrid.rotate', { number: 2 }));
+    await tapButton(page, t('pageGrid.delete', { number: 3 }));
+    await phone.captureScreen('02-grid');
+    await tapButton(page, t('pageGrid.page', { number: 2 }));
+    await phone.captureScreen('03-page-menu');
+    await tapRow(t('scan.crop'));
+    await page.getByText(t('cropper.freeHint')).waitFor();
+    await phone.captureScreen('04-crop');
+    await tapButton(page, t('cropper.useCrop'));
+    await page.getByTestId('sortable-grid').waitFor();
+    await phone.pressBack();
+    await phone.captureScreen('05-leave');
+    await tapButton(page, t('scan.leave.keep'));
+    await page.getByTestId('sortable-grid').waitFor({ state: 'detached' });
+    await phone.captureScreen('06-home');
+    await tapRow(t('scan.draft.title'));
+    await phone.captureScreen('07-draft');
+    await tapButton(page, t('scan.draft.continue'));
+    await tapButton(page, t('scan.next'));
+    await page.getByText(t('limit.optional'), { exact: true }).click();
+    await phone.captureScreen('08-options');
+    await tapButton(page, t('scan.create', { format: 'PDF' }));
+    await page.getByText(t('result.fits'), { exact: true }).waitFor({ timeout: 90_000 });
+    await page.locator('img').nth(1).waitFor();
+    await phone.captureScreen('09-result');
+  });
+});
