@@ -10,16 +10,21 @@ import { withStorageLock } from './storageLock';
 // Invariant: the file of a record without `deletedAt` is at its `uri`. The file of a deleted
 // record is in the trash directory, or at its `uri` after an interrupted delete or restore.
 
+export function getUniqueNameAmong(name: string, records: FileRecord[]): Promise<string> {
+  return getUniqueName(name, (candidate) =>
+    records.some((other) => !other.deletedAt && isSameName(other.name, candidate)),
+  );
+}
+
 /** Returns `name`, with a counter when another file in the profile's Library has it. */
 export async function getUniqueLibraryName(
   name: string,
   { id, profileId }: Pick<FileRecord, 'id' | 'profileId'>,
 ): Promise<string> {
-  const others = (await fileRecords.getRecords(profileId)).filter(
-    (other) => other.id !== id && !other.deletedAt,
-  );
-  return getUniqueName(name, (candidate) =>
-    others.some((other) => isSameName(other.name, candidate)),
+  const records = await fileRecords.getRecords(profileId);
+  return getUniqueNameAmong(
+    name,
+    records.filter((other) => other.id !== id),
   );
 }
 

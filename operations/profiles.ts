@@ -10,7 +10,7 @@ import { loadProfileCollections, PROFILE_COLLECTIONS } from '@/stores/profileCol
 import { putProfile, removeProfile, useProfileStore } from '@/stores/profiles';
 import { updateSettings, useSettingsStore } from '@/stores/settings';
 
-import { getUniqueLibraryName, removeFileAndRecord } from './libraryFiles';
+import { getUniqueNameAmong, removeFileAndRecord } from './libraryFiles';
 import { DOWNLOADS_DIRECTORY_NAME } from './locations';
 import { removeOrphanScanDrafts } from './scanDrafts';
 import { withStorageLock } from './storageLock';
@@ -102,10 +102,11 @@ export async function completeInterruptedMoves(): Promise<void> {
 
 async function moveProfileRecords(profileId: string): Promise<void> {
   // File records go first and one by one, because their names must stay unique.
+  const targetRecords = await fileRecords.readProfile(DEFAULT_PROFILE_ID);
   for (const record of await fileRecords.readProfile(profileId)) {
-    const target = { id: record.id, profileId: DEFAULT_PROFILE_ID };
-    const name = record.deletedAt ? record.name : await getUniqueLibraryName(record.name, target);
-    await fileRecords.move({ ...record, name }, DEFAULT_PROFILE_ID);
+    const moved = { ...record, name: await getUniqueNameAmong(record.name, targetRecords) };
+    await fileRecords.move(moved, DEFAULT_PROFILE_ID);
+    targetRecords.push(moved);
   }
   for (const collection of PROFILE_COLLECTIONS) {
     await collection.moveAll(profileId, DEFAULT_PROFILE_ID);

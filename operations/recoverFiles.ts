@@ -86,6 +86,8 @@ export async function recoverFiles(context: OperationContext): Promise<void> {
     const isInTrash = rootName === TRASH_DIRECTORY_NAME;
     const directories = await files.list(joinUri(files.documentDirectory, rootName));
     for (const directory of directories.filter(({ name }) => isId(name))) {
+      // A listing is synchronous on Android, so touches and rendering need a turn in between.
+      await new Promise((resolve) => setTimeout(resolve));
       throwIfAborted(context.signal);
       await withStorageLock(() => recoverDirectory(directory, { knownIds, isInTrash }, context));
     }

@@ -67,6 +67,12 @@ test('exists ignores case on Android 10', async () => {
   expect(await createDownloads().exists(['Form Naap', 'आशा', 'FORM.pdf'])).toBe(true);
 });
 
+test('exists finds a directory that was saved to on Android 10', async () => {
+  setApiLevel(29);
+  await saveFile();
+  expect(await createDownloads().exists(['Form Naap', 'आशा'])).toBe(true);
+});
+
 test('save requests no permission from Android 10', async () => {
   setApiLevel(29);
   const requestPermissions = setPermissionStatus('denied');

@@ -29,6 +29,7 @@ export function SavedFileRow({ record, nowMs, actions, onLongPress }: SavedFileR
         <IconButton
           icon="dots-vertical"
           label={t('library.optionsFor', { name: record.name })}
+          isBusy={actions.isBusyWith(record)}
           onPress={() => actions.showActions([record])}
           style={styles.overflow}
         />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { chooseTool } from '@/components/tool/chooseTool';
@@ -17,6 +18,9 @@ import { nameFiles } from './describeFile';
 import { getRecordKind } from './pickLibraryFiles';
 import { promptFileName } from './promptFileName';
 
+/** These wait for the user, not for storage, so they show no spinner. */
+const PROMPTING_ACTIONS: FileAction[] = ['rename', 'useInTool'];
+
 export type FileActions = ReturnType<typeof useFileActions>;
 
 /** What the user can do with one or several of the active profile's files. */
@@ -25,7 +29,8 @@ export function useFileActions({ onDone }: { onDone?(): void } = {}) {
   const services = useServices();
   const navigation = useAppNavigation();
   const { activeProfile } = useProfiles();
-  const { busyAction, runExclusively } = useExclusiveAction<FileAction | 'choose'>();
+  const { runExclusively } = useExclusiveAction();
+  const [running, setRunning] = useState<{ action: FileAction; records: FileRecord[] }>();
   const { files } = services;
   const resolveUri = (record: FileRecord) => ({ ...record, uri: getRecordUri(files, record) });
 
@@ -70,12 +75,14 @@ export function useFileActions({ onDone }: { onDone?(): void } = {}) {
   };
 
   async function applyAction(action: FileAction, records: FileRecord[]) {
-    await handlers[action](records);
+    if (!PROMPTING_ACTIONS.includes(action)) setRunning({ action, records });
+    await handlers[action](records).finally(() => setRunning(undefined));
     onDone?.();
   }
 
   return {
-    busyAction,
+    busyAction: running?.action,
+    isBusyWith: (record: FileRecord) => running?.records.includes(record) ?? false,
     runAction: (action: FileAction, records: FileRecord[]) =>
       runExclusively(action, () => applyAction(action, records)),
     /** Opens the actions sheet, and runs the chosen action. */

@@ -38,6 +38,7 @@ export function SelectionFooter({ records, actions }: SelectionFooterProps) {
         icon="dots-vertical"
         label={t('library.moreOptions')}
         disabled={isEmpty}
+        isBusy={actions.busyAction === 'download' || actions.busyAction === 'whatsApp'}
         onPress={() => actions.showActions(records)}
       />
     </Row>

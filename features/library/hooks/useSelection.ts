@@ -13,7 +13,8 @@ export type Selection = ReturnType<typeof useSelection>;
 export function useSelection(visibleRecords: FileRecord[]) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const isActive = selectedIds !== undefined;
-  const records = visibleRecords.filter((record) => selectedIds?.has(record.id));
+  const recordsById = new Map(visibleRecords.map((record) => [record.id, record]));
+  const records = [...(selectedIds ?? [])].flatMap((id) => recordsById.get(id) ?? []);
   const select = (selected: FileRecord[]) => setSelectedIds(new Set(selected.map(({ id }) => id)));
 
   useFocusEffect(
@@ -32,6 +33,7 @@ export function useSelection(visibleRecords: FileRecord[]) {
 
   return {
     isActive,
+    /** In the order of selection, which Merge keeps. */
     records,
     /** Starts selection mode if needed. */
     select,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,10 +26,12 @@ function ProfileLibrary() {
   const records = useLibraryFiles();
   const [query, setQuery] = useState('');
   const [mime, setMime] = useState<TypeFilter>('all');
-  const matchesQuery = createNameMatcher(query);
-  const visibleRecords = records.filter(
-    (record) => (mime === 'all' || record.mime === mime) && matchesQuery(record.name),
-  );
+  const visibleRecords = useMemo(() => {
+    const matchesQuery = createNameMatcher(query);
+    return records.filter(
+      (record) => (mime === 'all' || record.mime === mime) && matchesQuery(record.name),
+    );
+  }, [records, query, mime]);
   const selection = useSelection(visibleRecords);
   const actions = useFileActions({ onDone: selection.stop });
 

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { getInitial } from '@/domain/profileNames';
 import type { Profile } from '@/domain/records';
 import { useProfiles } from '@/hooks/useProfiles';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { getDownloadsDirectory } from '@/operations/saveResult';
 
 interface ProfileCardProps {
@@ -23,7 +23,6 @@ interface ProfileCardProps {
 export function ProfileCard({ profile, isBusy, onActivate, onShowActions }: ProfileCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const { activeProfile, getProfileName } = useProfiles();
   const name = getProfileName(profile);
   const isActive = profile.id === activeProfile.id;
@@ -43,16 +42,13 @@ export function ProfileCard({ profile, isBusy, onActivate, onShowActions }: Prof
         }
         accessory={isActive && <Icon name="check-circle" size={24} color="primary" />}
         trailing={
-          isBusy ? (
-            <ActivityIndicator color={colors.primary} style={[styles.trailing, styles.spinner]} />
-          ) : (
-            <IconButton
-              icon="dots-vertical"
-              label={t('library.optionsFor', { name })}
-              onPress={onShowActions}
-              style={styles.trailing}
-            />
-          )
+          <IconButton
+            isBusy={isBusy}
+            icon="dots-vertical"
+            label={t('library.optionsFor', { name })}
+            onPress={onShowActions}
+            style={styles.trailing}
+          />
         }
         onPress={onActivate}
       />
@@ -73,5 +69,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   activeAvatar: { backgroundColor: colors.selected },
   trailing: { marginLeft: -SPACING.sm },
-  spinner: { width: MIN_TOUCH_SIZE },
 }));

@@ -70,7 +70,7 @@ export function ProfilesScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   list: {
     flexGrow: 1,
     gap: SPACING.sm,

@@ -43,6 +43,7 @@ function FileViewer({ record }: { record: FileRecord }) {
               icon="dots-vertical"
               label={t('library.moreOptions')}
               overlay="onGradient"
+              isBusy={actions.busyAction === 'download'}
               onPress={() => actions.showActions([record])}
             />
           }
