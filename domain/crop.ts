@@ -27,6 +27,8 @@ export const FULL_CROP: Crop = { rotation: 0, rect: FULL_RECT };
 /** Enough to frame a 3 cm signature in a photo of a whole A4 page. */
 const MAX_ZOOM = 12;
 const MIN_FREE_SIDE = 0.05;
+/** A crop around content is this much larger than the content. */
+const CONTENT_MARGIN_FACTOR = 1.15;
 
 /** Pixels for an image, points for a PDF page. */
 export function getSourcePageSize(source: Source, pageIndex: number): Size {
@@ -40,6 +42,26 @@ export function createCrop(imageSize: Size, aspectRatio?: number, rotation: Rota
   const { width, height } = rotateSize(imageSize, rotation);
   const normalizedShape = { width: aspectRatio / width, height: 1 / height };
   return { rotation, rect: moveRect(fitInside(normalizedShape, FULL_RECT), 0, 0) };
+}
+
+/** A crop centred on `content`, which is in fractions of the image, and as close to it as fits. */
+export function createCropAround(content: Rect, imageSize: Size, aspectRatio?: number): Crop {
+  const largest = createCrop(imageSize, aspectRatio).rect;
+  const [scaleX, scaleY] = [content.width / largest.width, content.height / largest.height].map(
+    (scale) => clamp(scale * CONTENT_MARGIN_FACTOR, 1 / MAX_ZOOM, 1),
+  );
+  const isLocked = aspectRatio !== undefined;
+  const width = largest.width * (isLocked ? Math.max(scaleX, scaleY) : scaleX);
+  const height = largest.height * (isLocked ? Math.max(scaleX, scaleY) : scaleY);
+  const deltaX = (content.width - width) / 2;
+  const deltaY = (content.height - height) / 2;
+  return { rotation: 0, rect: moveRect({ ...content, width, height }, deltaX, deltaY) };
+}
+
+/** Whether some crop of `aspectRatio` holds all of `content`. */
+export function canCropHold(content: Rect, imageSize: Size, aspectRatio?: number): boolean {
+  const { width, height } = createCrop(imageSize, aspectRatio).rect;
+  return content.width <= width && content.height <= height;
 }
 
 /** Turns the image clockwise. A free crop keeps its content; a locked one cannot, so it resets. */

@@ -22,7 +22,9 @@ const STORED_TRANSFORMS = [
 export async function createOrientedJpeg(orientation: number): Promise<Uint8Array> {
   const { angle, isMirrored } = STORED_TRANSFORMS[orientation - 1];
   const rotated = await drawPhoto().rotate(angle).png().toBuffer();
-  return toBytes(sharp(rotated).flop(isMirrored).jpeg({ quality: 95 }).withMetadata({ orientation }));
+  return toBytes(
+    sharp(rotated).flop(isMirrored).jpeg({ quality: 95 }).withMetadata({ orientation }),
+  );
 }
 
 /** The mean difference of two pictures of one size, 0 to 255. */
@@ -50,5 +52,7 @@ export async function createInkJpeg(marks: string): Promise<Uint8Array> {
     seed = (seed * 48_271) % 2_147_483_647;
     return value + (seed % 9);
   });
-  return toBytes(sharp(grainyPixels, { raw: { width, height, channels: 3 } }).jpeg({ quality: 92 }));
+  return toBytes(
+    sharp(grainyPixels, { raw: { width, height, channels: 3 } }).jpeg({ quality: 92 }),
+  );
 }

@@ -5,7 +5,7 @@ import { resizeImage } from '../resizeImage';
 import { createRgbaImage, RGBA_CHANNEL_COUNT, viewPixels, type RgbaImage } from '../rgbaImage';
 import { flattenLighting } from './flattenLighting';
 import { findPercentile } from './histogram';
-import { findInkMask, measureDarkness } from './inkMask';
+import { findInkMask, findMaskRect, measureDarkness } from './inkMask';
 
 interface InkProfile {
   /** The widest ink, as a part of the picture's short side. Anything wider is a shadow. */
@@ -29,7 +29,7 @@ const WHITE_PIXEL = -1;
 /** Rounding makes a crop differ this much from the shape that it was made for. */
 const MAX_STRETCH_FRACTION = 0.02;
 
-/** Returns the ink of `image` on white, at `size`. */
+/** Returns the ink of `image` on white, at `size`, and where the ink was. */
 export function cleanInk(image: RgbaImage, subject: InkSubject, size: Size) {
   const profile = INK_PROFILES[subject];
   const maxStrokePx = profile.maxStrokeFraction * Math.min(image.width, image.height);
@@ -43,7 +43,7 @@ export function cleanInk(image: RgbaImage, subject: InkSubject, size: Size) {
   // Reducing turns a thin stroke grey, so the ink is darkened afterwards.
   const resized = resizeImage(flattened, getContentSize(image, size));
   darkenInk(resized, profile);
-  return { image: centerOnWhite(resized, size), hasInk: mask.includes(1) };
+  return { image: centerOnWhite(resized, size), inkRect: findMaskRect(mask, image) };
 }
 
 function getContentSize(imageSize: Size, size: Size): Size {

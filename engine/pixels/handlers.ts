@@ -9,10 +9,10 @@ export const pixelHandlers: JobHandlers<keyof PixelJobs> = {
     const input = await decodeJpeg(await context.readFile(inputUri));
     context.reportProgress({ stage: 'processing', fraction: 0.2 });
     await context.yieldControl();
-    const { image, hasInk } = cleanInk(input, subject, size);
+    const { image, inkRect } = cleanInk(input, subject, size);
     context.reportProgress({ stage: 'processing', fraction: 0.7 });
     await context.yieldControl();
     await context.writeFile(outputUri, await encodeJpeg(image, { quality, chroma: '4:4:4' }));
-    return { hasInk };
+    return { inkRect };
   },
 };

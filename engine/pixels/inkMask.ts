@@ -1,4 +1,4 @@
-import { clamp } from '@/domain/geometry';
+import { clamp, type Rect, type Size } from '@/domain/geometry';
 
 import { RGBA_CHANNEL_COUNT, type RgbaImage } from '../rgbaImage';
 import { createPlane, type Plane } from '../scan/plane';
@@ -55,6 +55,28 @@ export function findInkMask(image: RgbaImage): Uint8Array {
     if (index < width * (height - 1)) markInk(index + width, faintThreshold);
   }
   return mask;
+}
+
+/** The box around the set pixels, in fractions of the mask's size. Null when none is set. */
+export function findMaskRect(mask: Uint8Array, { width, height }: Size): Rect | null {
+  const firstIndex = mask.indexOf(1);
+  if (firstIndex < 0) return null;
+  const top = Math.floor(firstIndex / width);
+  const bottom = Math.floor(mask.lastIndexOf(1) / width) + 1;
+  let left = width;
+  let right = 0;
+  for (let y = top; y < bottom; y++) {
+    const row = mask.subarray(y * width, (y + 1) * width);
+    if (!row.includes(1)) continue;
+    left = Math.min(left, row.indexOf(1));
+    right = Math.max(right, row.lastIndexOf(1) + 1);
+  }
+  return {
+    x: left / width,
+    y: top / height,
+    width: (right - left) / width,
+    height: (bottom - top) / height,
+  };
 }
 
 /** The mean of each 3 × 3 block. It lowers grain far more than it lowers a line. */

@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/geometry';
+import type { Rect, Size } from '@/domain/geometry';
 import type { InkSubject } from '@/domain/photoRule';
 
 export interface PixelJobs {
@@ -13,6 +13,7 @@ export interface PixelJobs {
       /** 1 to 100. */
       quality: number;
     };
-    result: { hasInk: boolean };
+    /** The box around the ink, in fractions of the input. Null when there is no ink. */
+    result: { inkRect: Rect | null };
   };
 }

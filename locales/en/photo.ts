@@ -7,6 +7,7 @@ export const photo = {
   },
   size: 'Size',
   presets: { passport: 'Passport', square: 'Square', signature: 'Signature', custom: 'Custom' },
+  savedSizes: 'Saved sizes',
   deletePreset: 'Delete {{label}}',
   presetDeleted: 'Deleted {{label}}',
   rule: {
@@ -36,6 +37,7 @@ export const photo = {
     face: 'Pinch and drag to fit the face in the oval',
     cleaning: 'Whitening the paper…',
     cleanUpFailed: 'The paper could not be whitened. You can switch that off.',
+    tooLarge: 'If it doesn’t fit the frame, switch on Free crop',
     noInk: 'No ink found. Switch off White paper, or take a closer photo.',
   },
   enlarged: 'This crop was small, so it may look blurred. A closer photo will be sharper.',

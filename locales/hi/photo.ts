@@ -9,6 +9,7 @@ export const photo: typeof en.photo = {
   },
   size: 'साइज़',
   presets: { passport: 'पासपोर्ट', square: 'चौकोर', signature: 'हस्ताक्षर', custom: 'अपना साइज़' },
+  savedSizes: 'सेव किए हुए साइज़',
   deletePreset: '{{label}} हटाएँ',
   presetDeleted: '{{label}} हटा दिया',
   rule: {
@@ -38,6 +39,7 @@ export const photo: typeof en.photo = {
     face: 'ज़ूम करके और खिसकाकर चेहरा घेरे में लाएँ',
     cleaning: 'कागज़ सफ़ेद हो रहा है…',
     cleanUpFailed: 'कागज़ सफ़ेद नहीं हो पाया। आप इसे बंद कर सकते हैं।',
+    tooLarge: 'फ़्रेम में पूरा न आए तो “मनचाहा क्रॉप” चुनें',
     noInk: 'लिखावट नहीं मिली। “सफ़ेद कागज़” बंद करें या पास से फ़ोटो लें।',
   },
   enlarged: 'चुना गया हिस्सा छोटा था, इसलिए धुंधला दिख सकता है। पास से ली फ़ोटो साफ़ आएगी।',

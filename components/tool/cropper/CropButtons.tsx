@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
-import { OVERLAYS, RADII } from '@/constants/theme';
 import { moveCorner, moveRect, zoomRect } from '@/domain/crop';
 import type { Rect } from '@/domain/geometry';
 
@@ -77,11 +76,4 @@ export function CropButtons({ rect, isLocked, onChange }: CropButtonsProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    gap: 0,
-    alignSelf: 'center',
-    borderRadius: RADII.button,
-    backgroundColor: OVERLAYS.onPicture,
-  },
-});
+const styles = StyleSheet.create({ row: { gap: 0, justifyContent: 'space-evenly' } });

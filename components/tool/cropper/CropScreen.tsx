@@ -7,7 +7,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
-import { createCrop, getSourcePageSize, rotateCrop, type Crop } from '@/domain/crop';
+import {
+  createCrop,
+  createCropAround,
+  getSourcePageSize,
+  rotateCrop,
+  type Crop,
+} from '@/domain/crop';
+import type { Rect } from '@/domain/geometry';
 
 import { ToolHeader } from '../ToolFlow';
 import { Cropper, type CropperProps } from './Cropper';
@@ -16,6 +23,8 @@ interface CropScreenProps extends Omit<CropperProps, 'crop' | 'onChange'> {
   subtitle?: string;
   /** An earlier crop of the same page and aspect ratio. The default is the largest centred one. */
   initialCrop?: Crop;
+  /** In fractions of the page. The crop frames it until the user changes the crop. */
+  contentRect?: Rect;
   onDone(crop: Crop): void;
   /** Shown above and below the cropper. Keep them short: the screen does not scroll. */
   above?: ReactNode;
@@ -27,19 +36,21 @@ interface CropScreenProps extends Omit<CropperProps, 'crop' | 'onChange'> {
  * for each page. The caller handles Back, and applies the crop with `cropSource`.
  */
 export function CropScreen(props: CropScreenProps) {
-  const { subtitle, initialCrop, onDone, above, below, ...cropperProps } = props;
+  const { subtitle, initialCrop, contentRect, onDone, above, below, ...cropperProps } = props;
   const { source, pageIndex = 0, aspectRatio } = cropperProps;
   const { t } = useTranslation();
   const pageSize = getSourcePageSize(source, pageIndex);
-  const [edit, setEdit] = useState(() => ({
-    aspectRatio,
-    crop: initialCrop ?? createCrop(pageSize, aspectRatio),
-  }));
+  const [edit, setEdit] = useState(initialCrop && { aspectRatio, crop: initialCrop });
   const setCrop = (crop: Crop) => setEdit({ aspectRatio, crop });
-  const crop =
-    edit.aspectRatio === aspectRatio
-      ? edit.crop
-      : createCrop(pageSize, aspectRatio, edit.crop.rotation);
+
+  function getCrop(): Crop {
+    if (edit && edit.aspectRatio === aspectRatio) return edit.crop;
+    const rotation = edit?.crop.rotation ?? 0;
+    return contentRect && rotation === 0
+      ? createCropAround(contentRect, pageSize, aspectRatio)
+      : createCrop(pageSize, aspectRatio, rotation);
+  }
+  const crop = getCrop();
 
   const rotateButton = (
     <IconButton

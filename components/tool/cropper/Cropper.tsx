@@ -17,8 +17,7 @@ import { LockedCropArea } from './LockedCropArea';
 
 const CROP_PREVIEW_SIDE_PX = 1600;
 
-const FRAME_MARGIN = SPACING.lg;
-const HINT_BAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.lg;
+const FRAME_MARGIN = 14;
 
 export interface CropperProps {
   source: Source;
@@ -46,6 +45,7 @@ export function Cropper(props: CropperProps) {
   const [viewport, setViewport] = useState<Size>();
   const [hasButtons, setHasButtons] = useState(false);
   const isLocked = aspectRatio !== undefined;
+  const controlsHeight = (hasButtons ? 2 : 1) * MIN_TOUCH_SIZE;
   const changeRect = (rect: Rect) => onChange({ rotation: crop.rotation, rect });
 
   function renderArea(imageUri: string, { width, height }: Size) {
@@ -57,7 +57,7 @@ export function Cropper(props: CropperProps) {
         x: FRAME_MARGIN,
         y: FRAME_MARGIN,
         width: Math.max(1, width - 2 * FRAME_MARGIN),
-        height: Math.max(1, height - FRAME_MARGIN - HINT_BAR_HEIGHT),
+        height: Math.max(1, height - 2 * FRAME_MARGIN - controlsHeight),
       },
       onChange: changeRect,
       children: guide,
@@ -82,7 +82,7 @@ export function Cropper(props: CropperProps) {
       {preview.status === 'ready' && viewport && (
         <>
           {renderArea(previewUri ?? preview.uri, viewport)}
-          <Column gap="xs" style={styles.controls}>
+          <Column style={styles.controls}>
             {hasButtons && (
               <CropButtons rect={crop.rect} isLocked={isLocked} onChange={changeRect} />
             )}
@@ -112,11 +112,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: THEMES.dark.colors.inset,
   },
-  controls: { position: 'absolute', left: 6, right: 6, bottom: 6, pointerEvents: 'box-none' },
-  hintBar: {
-    paddingLeft: SPACING.md,
-    borderRadius: RADII.control,
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     backgroundColor: OVERLAYS.onPicture,
   },
+  hintBar: { paddingLeft: SPACING.lg },
   hint: { flex: 1 },
 });

@@ -4,9 +4,9 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { MIN_TOUCH_SIZE, RADII, THEMES } from '@/constants/theme';
 import { moveCorner, moveRect, type Corner } from '@/domain/crop';
-import { fitInside, rotateSize } from '@/domain/geometry';
+import { rotateSize } from '@/domain/geometry';
 
-import { useLiveRect, type CropAreaProps } from './cropArea';
+import { fitInsideRounded, useLiveRect, type CropAreaProps } from './cropArea';
 import { CropFrame } from './CropFrame';
 import { RotatedImage } from './RotatedImage';
 
@@ -24,7 +24,7 @@ export function FreeCropArea(props: CropAreaProps) {
   const { imageUri, imageSize, crop, bounds, onChange, children } = props;
   const { liveRect, commitRect } = useLiveRect(crop.rect, onChange);
   const draggedCorner = useSharedValue<Corner | null>(null);
-  const image = fitInside(rotateSize(imageSize, crop.rotation), bounds);
+  const image = fitInsideRounded(rotateSize(imageSize, crop.rotation), bounds);
 
   function findCorner(touchX: number, touchY: number): Corner | null {
     'worklet';

@@ -8,9 +8,9 @@ import {
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { moveRect, zoomRect } from '@/domain/crop';
-import { fitInside, rotateSize } from '@/domain/geometry';
+import { rotateSize } from '@/domain/geometry';
 
-import { useLiveRect, type CropAreaProps } from './cropArea';
+import { fitInsideRounded, useLiveRect, type CropAreaProps } from './cropArea';
 import { CropFrame } from './CropFrame';
 import { RotatedImage } from './RotatedImage';
 
@@ -18,8 +18,8 @@ import { RotatedImage } from './RotatedImage';
 export function LockedCropArea(props: CropAreaProps & { aspectRatio: number }) {
   const { imageUri, imageSize, crop, bounds, aspectRatio, onChange, children } = props;
   const { liveRect, commitRect } = useLiveRect(crop.rect, onChange);
-  const frame = fitInside({ width: aspectRatio, height: 1 }, bounds);
-  const { width, height } = fitInside(rotateSize(imageSize, crop.rotation), bounds);
+  const frame = fitInsideRounded({ width: aspectRatio, height: 1 }, bounds);
+  const { width, height } = fitInsideRounded(rotateSize(imageSize, crop.rotation), bounds);
 
   const pan = usePanGesture({
     averageTouches: true,
@@ -43,12 +43,14 @@ export function LockedCropArea(props: CropAreaProps & { aspectRatio: number }) {
   // A view scales about its centre, so the translation positions the image's centre.
   const imageStyle = useAnimatedStyle(() => {
     const rect = liveRect.get();
-    const scale = frame.width / (rect.width * width);
+    const scaleX = frame.width / (rect.width * width);
+    const scaleY = frame.height / (rect.height * height);
     return {
       transform: [
-        { translateX: frame.x + (0.5 - rect.x) * width * scale - width / 2 },
-        { translateY: frame.y + (0.5 - rect.y) * height * scale - height / 2 },
-        { scale },
+        { translateX: frame.x + (0.5 - rect.x) * width * scaleX - width / 2 },
+        { translateY: frame.y + (0.5 - rect.y) * height * scaleY - height / 2 },
+        { scaleX },
+        { scaleY },
       ],
     };
   });

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CropScreen } from '@/components/tool/cropper/CropScreen';
 import { FaceGuide } from '@/components/tool/cropper/FaceGuide';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
-import type { Crop } from '@/domain/crop';
+import { canCropHold, type Crop } from '@/domain/crop';
 import type { ImageSource } from '@/domain/files';
 import { isInkSubject, type PhotoRule } from '@/domain/photoRule';
 import { getStripLines } from '@/domain/photoStrip';
@@ -16,6 +16,9 @@ import { useCleanedPreview } from '../hooks/useCleanedPreview';
 import type { CropOptions } from '../hooks/useCropOptions';
 import { RulePills } from './RulePills';
 import { StripPreview } from './StripPreview';
+
+/** On a shorter screen the cropper needs the height more. */
+const MIN_HEIGHT_FOR_RULE = 700;
 
 function OptionChips({ rule, options }: { rule: PhotoRule; options: CropOptions }) {
   const { t } = useTranslation();
@@ -56,13 +59,19 @@ interface CropStepProps {
 export function CropStep({ rule, options, presetChips, onBack, ...screenProps }: CropStepProps) {
   const { t } = useTranslation();
   const cleaned = useCleanedPreview(screenProps.source, options.cleanedSubject);
+  const preview = cleaned.status === 'done' ? cleaned.result : undefined;
+  const inkRect = preview?.inkRect ?? undefined;
+  const hasRoomForRule = useWindowDimensions().height >= MIN_HEIGHT_FOR_RULE;
   const isPortrait = rule.subject === 'portrait';
   useBackStep(onBack);
 
   function getHint() {
     if (cleaned.status === 'running') return t('photo.hints.cleaning');
     if (cleaned.status === 'failed') return t('photo.hints.cleanUpFailed');
-    if (cleaned.status === 'done' && !cleaned.result.hasInk) return t('photo.hints.noInk');
+    if (preview && !inkRect) return t('photo.hints.noInk');
+    if (inkRect && !canCropHold(inkRect, screenProps.source, options.aspectRatio)) {
+      return t('photo.hints.tooLarge');
+    }
     return isPortrait && options.aspectRatio ? t('photo.hints.face') : undefined;
   }
 
@@ -72,7 +81,8 @@ export function CropStep({ rule, options, presetChips, onBack, ...screenProps }:
       subtitle={t('photo.steps.crop')}
       aspectRatio={options.aspectRatio}
       hint={getHint()}
-      previewUri={cleaned.status === 'done' ? cleaned.result.uri : undefined}
+      previewUri={preview?.uri}
+      contentRect={inkRect}
       guide={
         isPortrait && (
           <>
@@ -84,7 +94,7 @@ export function CropStep({ rule, options, presetChips, onBack, ...screenProps }:
       above={presetChips}
       below={
         <>
-          <RulePills rule={rule} />
+          {hasRoomForRule && <RulePills rule={rule} />}
           <OptionChips rule={rule} options={options} />
         </>
       }

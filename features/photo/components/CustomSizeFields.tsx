@@ -45,6 +45,14 @@ export function CustomSizeFields({ form: { draft, errors, update } }: { form: Cu
   return (
     <>
       <Card>
+        <ChipGroup
+          label={t('photo.custom.subject')}
+          choices={PHOTO_SUBJECTS.map((value) => ({ value, label: t(`photo.subjects.${value}`) }))}
+          value={draft.subject}
+          onChange={(subject) => update({ subject })}
+        />
+      </Card>
+      <Card>
         <SegmentedControl
           label={t('limit.unit')}
           choices={UNIT_CHOICES}
@@ -74,14 +82,6 @@ export function CustomSizeFields({ form: { draft, errors, update } }: { form: Cu
             {t('photo.custom.dpiHint')}
           </Text>
         </Row>
-      </Card>
-      <Card title={t('photo.custom.subject')}>
-        <ChipGroup
-          label={t('photo.custom.subject')}
-          choices={PHOTO_SUBJECTS.map((value) => ({ value, label: t(`photo.subjects.${value}`) }))}
-          value={draft.subject}
-          onChange={(subject) => update({ subject })}
-        />
       </Card>
     </>
   );

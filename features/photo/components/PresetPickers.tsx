@@ -5,8 +5,10 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Layout';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { showErrorSnackbar } from '@/components/ui/Snackbar';
+import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/theme';
 import { fitInside } from '@/domain/geometry';
 import { getPresetRule, type SizePreset } from '@/domain/sizePreset';
@@ -40,38 +42,56 @@ function PresetShape({ preset }: { preset: SizePreset }) {
   );
 }
 
+function PresetRow({ preset, choice }: { preset: SizePreset; choice: SizeChoice }) {
+  const { t } = useTranslation();
+  return (
+    <RadioRow
+      title={preset.label}
+      subtitle={describeRule(t, getPresetRule(preset)).join(' · ')}
+      leading={<PresetShape preset={preset} />}
+      isSelected={preset.id === choice.presetId}
+      onPress={() => choice.selectPreset(preset)}
+      trailing={
+        !preset.builtIn && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('photo.deletePreset', { label: preset.label })}
+            onPress={() => choice.deletePreset(preset).catch(showErrorSnackbar)}
+          />
+        )
+      }
+    />
+  );
+}
+
 export function PresetList({ choice, onEditCustom }: PresetPickerProps) {
   const { t } = useTranslation();
   const isCustom = choice.presetId === undefined;
+  const renderRow = (preset: SizePreset) => (
+    <PresetRow key={preset.id} preset={preset} choice={choice} />
+  );
+  const savedPresets = choice.presets.filter((preset) => !preset.builtIn);
   return (
-    <Card isList role="radiogroup" aria-label={t('photo.size')}>
-      {choice.presets.map((preset) => (
+    <Column gap="md" role="radiogroup" aria-label={t('photo.size')}>
+      <Card isList>
+        {choice.presets.filter((preset) => preset.builtIn).map(renderRow)}
         <RadioRow
-          key={preset.id}
-          title={preset.label}
-          subtitle={describeRule(t, getPresetRule(preset)).join(' · ')}
-          leading={<PresetShape preset={preset} />}
-          isSelected={preset.id === choice.presetId}
-          onPress={() => choice.selectPreset(preset)}
-          trailing={
-            !preset.builtIn && (
-              <IconButton
-                icon="trash-can-outline"
-                label={t('photo.deletePreset', { label: preset.label })}
-                onPress={() => choice.deletePreset(preset).catch(showErrorSnackbar)}
-              />
-            )
-          }
+          title={t('photo.presets.custom')}
+          subtitle={isCustom ? describeRule(t, choice.rule).join(' · ') : t('photo.custom.hint')}
+          leading={<IconTile name="tune-variant" size={SHAPE_BOUNDS.width} />}
+          isSelected={isCustom}
+          onPress={onEditCustom}
         />
-      ))}
-      <RadioRow
-        title={t('photo.presets.custom')}
-        subtitle={isCustom ? describeRule(t, choice.rule).join(' · ') : t('photo.custom.hint')}
-        leading={<IconTile name="tune-variant" size={SHAPE_BOUNDS.width} />}
-        isSelected={isCustom}
-        onPress={onEditCustom}
-      />
-    </Card>
+      </Card>
+      {savedPresets.length > 0 && (
+        <>
+          <Text variant="title" role="heading">
+            {t('photo.savedSizes')}
+          </Text>
+          <Card isList>{savedPresets.map(renderRow)}</Card>
+        </>
+      )}
+    </Column>
   );
 }
 
