@@ -17,6 +17,7 @@ export function SplitScreen() {
   const { t } = useTranslation();
   const tool = usePdfTool();
   const form = useSplitForm(tool.pdf?.pageSizes.length ?? 0, tool.route.limit);
+  const canSplit = form.pageCount > 1;
 
   function runSplit(pdf: PdfSource) {
     const options = form.submit();
@@ -31,7 +32,7 @@ export function SplitScreen() {
   }
 
   function renderOptions(pdf: PdfSource) {
-    if (form.pageCount === 1) {
+    if (!canSplit) {
       return (
         <UnsuitableSourceScreen
           source={pdf}
@@ -46,7 +47,7 @@ export function SplitScreen() {
       <OptionsScreen onRun={() => runSplit(pdf)}>
         <SourceCard source={pdf} onChange={tool.pickSources} />
         <SplitFields form={form} />
-        {form.mode === 'ranges' && <PageStrip result={{ ...pdf, pageCount: form.pageCount }} />}
+        {form.mode !== 'size' && <PageStrip result={{ ...pdf, pageCount: form.pageCount }} />}
       </OptionsScreen>
     );
   }
@@ -54,7 +55,7 @@ export function SplitScreen() {
   return (
     <PdfToolFlow
       tool={tool}
-      hasEdits={form.rangeText !== ''}
+      hasEdits={canSplit && form.rangeText !== ''}
       overLimitAdvice={t(
         form.mode === 'ranges' ? 'pdfTools.split.rangesOver' : 'pdfTools.pagesOver',
       )}
