@@ -16,8 +16,8 @@ import { assertValidPdf, readStructure, type PdfFile } from './pdfReaders';
 export const RENDER_SIDE_PX = 600;
 const THUMBNAIL_SIDE_PX = 24;
 
-/** Of 255. A blank, rotated or inverted picture differs by several times this. */
-const MAX_MEAN_DIFFERENCE = 6;
+/** Of 255. PDFium and poppler differ by up to 7 on dense text, which they draw at other weights. */
+const MAX_MEAN_DIFFERENCE = 8;
 
 /** Decryption rewrites numbers as 32-bit floats, which moves an edge by a part of a pixel. */
 const ROUNDING_DIFFERENCE = 0.5;

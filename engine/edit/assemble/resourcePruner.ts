@@ -4,14 +4,10 @@ import { listContentStreams, listNames, readContent } from '../contentStreams';
 import { getDict, getName, getValue } from '../../document/dictValues';
 import { getIndirectDicts } from '../pdfObjects';
 
-const NAMED_CATEGORIES = new Set(
-  ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState', 'ColorSpace', 'Properties'].map(
-    PDFName.of,
-  ),
+/** Colour spaces are not pruned: content can use one without naming it (ISO 32000-1, 8.6.5.6). */
+const NAMED_CATEGORIES = ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState', 'Properties'].map(
+  PDFName.of,
 );
-
-/** Content uses these colour spaces without naming them (ISO 32000-1, 8.6.5.6). */
-const IMPLICIT_NAMES = ['DefaultGray', 'DefaultRGB', 'DefaultCMYK'].map(PDFName.of);
 
 /** Undefined where content could not be decoded, and so may use any name. */
 type UsedNames = Set<PDFName> | undefined;
@@ -117,7 +113,7 @@ function selectResources(resources: PDFDict, names: Set<PDFName>): PDFDict {
     const entries = resources.lookup(category);
     if (!(entries instanceof PDFDict)) continue;
     const usedEntries = PDFDict.withContext(resources.context);
-    for (const name of [...IMPLICIT_NAMES, ...names]) {
+    for (const name of names) {
       const resource = entries.get(name);
       if (resource) usedEntries.set(name, resource);
     }

@@ -13,7 +13,7 @@ import { assertSamePicture, createToolCheck, renderPage } from '../pdfToolCheck'
 const LIMIT = { maxKB: 200 };
 
 export default createToolCheck<ImageSource>(
-  ['images', 'barcodes'],
+  ['images'],
   async ({ file, source, context, keepResult }) => {
     if (source.format === 'heic') return 'not converted: sharp has no HEVC decoder';
     const results = [

@@ -15,7 +15,9 @@ export default createToolCheck(['pdf', 'scans'], async ({ file, source, context,
   const results = await convertPagesToJpeg(pages, { limit: LIMIT }, context);
   for (const [pageIndex, result] of results.entries()) {
     assert.equal(getFitStatus(result.sizeBytes, LIMIT.maxKB).status, 'fits');
-    await assertSamePicture(sharp(keepResult(result).filePath), renderPage(file, pageIndex));
+    // By default poppler widens each thin line to a whole pixel.
+    const expected = renderPage(file, pageIndex, ['-thinlinemode', 'shape']);
+    await assertSamePicture(sharp(keepResult(result).filePath), expected);
   }
   return results
     .map(({ sizeBytes, width, height }) => `${width}x${height}, ${sizeBytes} bytes`)

@@ -9,6 +9,9 @@ import { assertSamePixels, createToolCheck } from '../pdfToolCheck';
 /** In a shorter file, the fonts that all pages share can be most of its size. */
 const MIN_PAGE_COUNT_FOR_SIZE_CHECK = 10;
 
+/** Of 255. A link to a page of another part is dropped, and its border with it. */
+const MAX_DIFFERENCE = 1.5;
+
 export default createToolCheck(['pdf', 'scans'], async ({ file, source, context, keepResult }) => {
   const ranges = listSinglePageRanges(source.pageSizes.length);
   const results = await splitPdf(source, { ranges }, context);
@@ -16,7 +19,7 @@ export default createToolCheck(['pdf', 'scans'], async ({ file, source, context,
 
   assert.ok(outputs.map(readText).join('') === readText(file), 'text differs');
   const thumbnails = Buffer.concat(outputs.map(renderThumbnails));
-  assertSamePixels(thumbnails, renderThumbnails(file));
+  assertSamePixels(thumbnails, renderThumbnails(file), MAX_DIFFERENCE);
 
   const meanBytes = results.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) / results.length;
   const summary = `${results.length} parts of ${Math.round(meanBytes)} bytes from ${source.sizeBytes}`;
