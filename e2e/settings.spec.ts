@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { tapButton } from './support/tapButton';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -6,7 +7,7 @@ test('the first run stores the chosen language and does not return', async ({ pa
   await phone.openApp({ isFirstRun: true });
   await expect(page.getByText(/not linked to any government body/)).toBeVisible();
   await page.getByRole('radio', { name: 'हिन्दी' }).click();
-  await page.getByRole('button', { name: 'शुरू करें' }).click();
+  await tapButton(page, 'शुरू करें');
   await expect(page.getByText('हाल की फ़ाइलें')).toBeVisible();
   await phone.restartApp();
   await expect(page.getByText('हाल की फ़ाइलें')).toBeVisible();
@@ -18,7 +19,7 @@ test('the language and the theme apply at once and survive a restart', async ({
   t,
 }) => {
   await phone.openApp();
-  await page.getByRole('button', { name: t('home.settings') }).click();
+  await tapButton(page, t('home.settings'));
   await page.getByRole('radio', { name: t('settings.themes.dark') }).click();
   await page.getByRole('radio', { name: 'हिन्दी' }).click();
   await expect(page.getByText('थीम', { exact: true })).toHaveCSS('color', 'rgb(241, 245, 249)');
@@ -28,7 +29,7 @@ test('the language and the theme apply at once and survive a restart', async ({
 
 test('an official source opens in the browser', async ({ page, phone, t }) => {
   await phone.openApp();
-  await page.getByRole('button', { name: t('home.settings') }).click();
+  await tapButton(page, t('home.settings'));
   await page.getByRole('button', { name: t('settings.sources.title') }).click();
   await page.getByRole('link', { name: /ssc\.gov\.in/ }).click();
   expect(await phone.receiveSent()).toMatchObject({
@@ -44,14 +45,14 @@ test('acceptance check 11: a completed video leaves 24 h without ads', async ({
 }) => {
   await phone.openApp();
   await expect(page.getByTestId('ad-slot')).toBeVisible();
-  await page.getByRole('button', { name: t('home.settings') }).click();
-  await page.getByRole('button', { name: t('ads.offer.watch') }).click();
+  await tapButton(page, t('home.settings'));
+  await tapButton(page, t('ads.offer.watch'));
   await expect(page.getByText('24 h left')).toBeVisible();
 
   await phone.restartApp();
   await page.getByRole('tab', { name: t('tabs.library') }).click();
   await page.getByRole('tab', { name: t('tabs.home') }).click();
-  await page.getByRole('button', { name: t('home.settings') }).click();
+  await tapButton(page, t('home.settings'));
   await expect(page.getByText(/^(24 h|23 h 5\d min) left$/)).toBeVisible();
   await expect(page.getByTestId('ad-slot')).toHaveCount(0);
 });
@@ -59,8 +60,8 @@ test('acceptance check 11: a completed video leaves 24 h without ads', async ({
 test('the ad slot returns when the ad-free time ends', async ({ page, phone, t }) => {
   await page.clock.install();
   await phone.openApp();
-  await page.getByRole('button', { name: t('home.settings') }).click();
-  await page.getByRole('button', { name: t('ads.offer.watch') }).click();
+  await tapButton(page, t('home.settings'));
+  await tapButton(page, t('ads.offer.watch'));
   await expect(page.getByText('24 h left')).toBeVisible();
   await phone.pressBack();
   await page.clock.fastForward(DAY_MS);
@@ -68,6 +69,8 @@ test('the ad slot returns when the ad-free time ends', async ({ page, phone, t }
 });
 
 test('a lost connection removes the banner and moves no control', async ({ page, phone, t }) => {
+  // Home scrolls only on the small phone.
+  await page.setViewportSize({ width: 360, height: 640 });
   await phone.openApp();
   const slot = page.getByTestId('ad-slot');
   await expect(slot).toBeVisible();

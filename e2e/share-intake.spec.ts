@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test, type Phone } from './support';
 import { createPhotoFile, createTextPdfFile } from './support/inputFiles';
+import { tapButton } from './support/tapButton';
 
 const NOTES_FILE = { name: 'notes.pdf', bytes: Buffer.from('plain text with a PDF name') };
 const SMALL_PHOTO = { width: 400, height: 300 };
@@ -22,10 +23,10 @@ test('a share that starts a new installation opens after the first run', async (
   await phone.openApp({ isFirstRun: true });
   const pdf = await createTextPdfFile('अंकपत्र.pdf');
   await phone.restartAppWith('share', [pdf]);
-  await page.getByRole('button', { name: t('settings.firstRun.start') }).click();
+  await tapButton(page, t('settings.firstRun.start'));
   await getSheetButton(page, t('tools.compress.title')).click();
-  await page.getByRole('button', { name: t('common.run') }).click();
-  await page.getByRole('button', { name: t('result.save', { count: 1 }), exact: true }).click();
+  await tapButton(page, t('common.run'));
+  await tapButton(page, t('result.save', { count: 1 }));
   const [saved] = await phone.waitForDownloads(1);
   expect(saved.name).toContain('अंकपत्र');
   expect(saved.bytes.equals(pdf.bytes)).toBe(true);
@@ -69,7 +70,7 @@ test('an unsaved result and its open sheet return after Done in the shared file�
   async function compressShare(name: string) {
     await phone.shareWithApp([await createPhotoFile(name, SMALL_PHOTO)]);
     await getSheetButton(page, t('tools.compress.title')).click();
-    await page.getByRole('button', { name: t('common.run') }).click();
+    await tapButton(page, t('common.run'));
   }
   await phone.openApp();
   await compressShare('first.jpg');
@@ -78,7 +79,7 @@ test('an unsaved result and its open sheet return after Done in the shared file�
 
   await compressShare('second.jpg');
   await saveButton.click();
-  await page.getByRole('button', { name: t('common.done') }).click();
+  await tapButton(page, t('common.done'));
 
   await expect(page.getByLabel(t('common.fileName'))).toHaveValue('typed name');
   await page.getByLabel(t('common.fileName')).press('Enter');

@@ -12,7 +12,7 @@ export const settings = {
     message: 'Form Naap is not linked to any government body, exam board, recruiter or employer.',
   },
   firstRun: {
-    tagline: 'Photo, signature and PDF in the KB your form asks for',
+    tagline: 'Photo, Signature & PDF in KB',
     noUpload: 'No upload and no account. Works without internet.',
     start: 'Get started',
   },

@@ -14,8 +14,8 @@ export const settings: typeof en.settings = {
     message: 'फ़ॉर्म नाप किसी सरकारी संस्था, परीक्षा बोर्ड, भर्ती एजेंसी या नियोक्ता से जुड़ा नहीं है।',
   },
   firstRun: {
-    tagline: 'फ़ोटो, हस्ताक्षर और PDF, उतने KB में जितने फ़ॉर्म माँगे',
-    noUpload: 'न अपलोड, न अकाउंट। बिना इंटरनेट भी चलता है।',
+    tagline: 'फ़ोटो, हस्ताक्षर और PDF, सही KB में',
+    noUpload: 'न अपलोड, न अकाउंट, न इंटरनेट की ज़रूरत।',
     start: 'शुरू करें',
   },
   sources: {
@@ -37,7 +37,7 @@ export const settings: typeof en.settings = {
     },
   },
   privacy: {
-    title: 'निजता',
+    title: 'प्राइवेसी',
     subtitle: 'आपकी फ़ाइलों का क्या होता है',
     onPhone: {
       title: 'फ़ाइलें इसी फ़ोन में रहती हैं',

@@ -25,7 +25,7 @@ function VideoOffer({ ads }: { ads: AdService }) {
       <ListRow
         title={t('ads.offer.title')}
         subtitle={t(isOnline ? 'ads.offer.message' : 'ads.outcome.offline')}
-        leading={<Icon name={isOnline ? 'advertisements-off' : 'wifi-off'} color="primary" />}
+        leading={<Icon name={isOnline ? 'gift-outline' : 'wifi-off'} color="primary" />}
       />
       <Button
         variant="secondary"

@@ -25,7 +25,7 @@ export function AppearanceGroup() {
         onChange={(language) => updateSettings({ language }).catch(showErrorSnackbar)}
       />
       <ChoiceRow
-        icon="theme-light-dark"
+        icon="palette-outline"
         label={t('settings.theme')}
         choices={themes}
         value={settings.theme}

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { create } from 'zustand';
 
-import { showErrorSnackbar, showSnackbar } from '@/components/ui/Snackbar';
+import { dismissSnackbar, showErrorSnackbar, showSnackbar } from '@/components/ui/Snackbar';
 import { watchRewardedVideo } from '@/operations/watchRewardedVideo';
 import type { AdService } from '@/services/ads';
 
@@ -14,6 +14,7 @@ export function useRewardedVideo(ads: AdService) {
   async function watchVideo() {
     if (useRequestStore.getState().isPending) return;
     useRequestStore.setState({ isPending: true });
+    dismissSnackbar();
     await watchRewardedVideo(ads).then(
       (outcome) => showSnackbar({ message: t(`ads.outcome.${outcome}`) }),
       showErrorSnackbar,

@@ -5,10 +5,10 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
+import { Gradient } from '@/components/ui/Gradient';
 import { showError } from '@/components/ui/showError';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { getErrorCode } from '@/domain/errors';
 import type { Language } from '@/domain/records';
 import { useServices } from '@/hooks/useServices';
@@ -39,15 +39,17 @@ export function FirstRunScreen() {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Column style={styles.hero}>
-          <Logo size={72} />
-          <Text variant="meter" role="heading" centered style={styles.name}>
+        <Gradient style={styles.hero}>
+          <View style={styles.logoFrame}>
+            <Logo size={64} />
+          </View>
+          <Text variant="meter" color="white" role="heading" centered style={styles.name}>
             {t('common.appName')}
           </Text>
-          <Text color="secondaryText" centered>
+          <Text variant="row" color="white" centered>
             {t('settings.firstRun.tagline')}
           </Text>
-        </Column>
+        </Gradient>
         <LanguageCards value={language} onChange={previewLanguage} />
         <RowGroup>
           <FactRow
@@ -81,8 +83,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.md,
+    marginTop: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.sheet,
   },
-  name: { marginTop: SPACING.md },
+  logoFrame: { padding: SPACING.xs, borderRadius: RADII.sheet, backgroundColor: colors.white },
+  name: { marginTop: SPACING.sm },
   footer: { padding: SPACING.lg },
 }));

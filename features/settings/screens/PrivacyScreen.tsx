@@ -13,7 +13,7 @@ const FACT_ICONS = {
   photos: 'map-marker-off-outline',
   permissions: 'camera-outline',
   storage: 'folder-outline',
-  ads: 'advertisements',
+  ads: 'bullhorn-outline',
   noInternet: 'web-off',
 } as const;
 
