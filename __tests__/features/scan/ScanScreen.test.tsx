@@ -69,7 +69,7 @@ test('ScanScreen keeps the pages and the draft after a cancelled job', async () 
   jest.spyOn(files, 'writeBytes').mockReturnValue(new Promise(() => {}));
   await startExport();
   await pressButton('Cancel');
-  expect(await screen.findByText('One PDF with all 3 pages')).toBeOnTheScreen();
+  expect(await screen.findByText('All pages in one PDF')).toBeOnTheScreen();
   expect(await readDraftNames()).toEqual(PAGE_NAMES);
 });
 

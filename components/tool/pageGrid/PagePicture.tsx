@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.inset },
   number: {
     position: 'absolute',
-    top: SPACING.sm,
+    bottom: SPACING.sm,
     left: SPACING.sm,
     minWidth: 26,
     minHeight: 26,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PageThumbnail } from '@/components/files/Thumbnail';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +11,9 @@ import type { ImageSource } from '@/domain/files';
 import { fitInside } from '@/domain/geometry';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-const PREVIEW_BOUNDS = { width: 240, height: 204 };
+/** Of the window. On a small phone it leaves the top of the next card in view. */
+const PREVIEW_HEIGHT_FRACTION = 0.26;
+const MAX_PREVIEW_WIDTH = 240;
 const SIDE_PREVIEW_PX = 600;
 
 interface LayoutCardProps {
@@ -25,7 +27,8 @@ export function LayoutCard({ images, layout, onChange }: LayoutCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { size, rects } = getCardPage(images, layout);
-  const { width, height } = fitInside(size, PREVIEW_BOUNDS);
+  const maxHeight = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION;
+  const { width, height } = fitInside(size, { width: MAX_PREVIEW_WIDTH, height: maxHeight });
   const scale = width / size.width;
   return (
     <Card>
@@ -38,7 +41,12 @@ export function LayoutCard({ images, layout, onChange }: LayoutCardProps) {
         value={layout}
         onChange={onChange}
       />
-      <View accessible role="img" aria-label={t('idCard.preview')} style={styles.stage}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('idCard.preview')}
+        style={[styles.stage, { height: maxHeight + 2 * SPACING.md }]}
+      >
         <View style={[styles.page, { width, height }]}>
           {rects.map((rect, index) => (
             <PageThumbnail
@@ -67,7 +75,6 @@ export function LayoutCard({ images, layout, onChange }: LayoutCardProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   stage: {
-    height: PREVIEW_BOUNDS.height + 2 * SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PageThumbnail } from '@/components/files/Thumbnail';
 import { BackStep } from '@/components/tool/BackStep';
 import { confirmSignatureLoss } from '@/components/tool/confirmSignatureLoss';
 import { CropScreen } from '@/components/tool/cropper/CropScreen';
@@ -8,6 +9,8 @@ import { FORMAT_LABELS, FormatCard } from '@/components/tool/FormatCard';
 import { OptionalLimitFields } from '@/components/tool/LimitFields';
 import { ResultView } from '@/components/tool/ResultView';
 import { OptionsScreen, ToolFlow } from '@/components/tool/ToolFlow';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { showErrorSnackbar } from '@/components/ui/Snackbar';
 import { PDF_MIME, type OutputMime } from '@/domain/files';
 import { listPageSources } from '@/domain/scanDraft';
@@ -57,6 +60,15 @@ export function ScanScreen() {
           runLabel={t('scan.create', { format: FORMAT_LABELS[mime] })}
           onRun={runExport}
         >
+          <Card isList>
+            <ListRow
+              hasChevron
+              title={t('common.pageCount', { count: pages.length })}
+              subtitle={t('scan.editPages')}
+              leading={<PageThumbnail file={pages[0].source} pageIndex={pages[0].pageIndex} />}
+              onPress={() => setIsAtOptions(false)}
+            />
+          </Card>
           <FormatCard
             mime={mime}
             hint={t(isPdf ? 'scan.pdfHint' : 'scan.jpgHint', { count: pages.length })}
