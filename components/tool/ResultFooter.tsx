@@ -3,17 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { ShareButtons } from '@/components/files/ShareButtons';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useFinishTool } from '@/hooks/useFinishTool';
 import { useProfiles } from '@/hooks/useProfiles';
 
 import type { ResultActions } from './useResultActions';
 
+function SaveProgress({
+  actions: { results, savedCount, cancelSave },
+}: {
+  actions: ResultActions;
+}) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="label" centered>
+        {t('result.savedCount', { saved: savedCount, total: results.length })}
+      </Text>
+      <ProgressBar fraction={savedCount / results.length} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={cancelSave} />
+    </>
+  );
+}
+
 export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOver: boolean }) {
   const { t } = useTranslation();
   const finishTool = useFinishTool();
   const { profiles, activeProfile, getProfileName } = useProfiles();
-  const { results, isSaved, busyAction } = actions;
+  const { results, savedCount, isSaved, busyAction } = actions;
+  if (busyAction === 'save' && results.length > 1) return <SaveProgress actions={actions} />;
   const saveLabel = isOver ? t('result.saveAnyway') : t('result.save', { count: results.length });
   return (
     <>
@@ -23,6 +42,11 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
           title={t('result.saved')}
           message={['Downloads', ...actions.downloadsPath].join(' / ')}
         />
+      )}
+      {!isSaved && savedCount > 0 && (
+        <Text variant="caption" color="secondaryText" centered>
+          {t('result.savedCount', { saved: savedCount, total: results.length })}
+        </Text>
       )}
       {!isSaved && profiles.length > 1 && (
         <Text variant="caption" color="secondaryText" centered numberOfLines={1}>

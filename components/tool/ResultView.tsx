@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { findToolsForFiles } from '@/constants/tools';
 import { isOverLimit, type SizeLimit } from '@/domain/compressGoal';
 import type { ResultFile, Source } from '@/domain/files';
+import { MAX_FILE_COUNT } from '@/domain/inputLimits';
 
 import { OverLimitCard } from './OverLimitCard';
 import { PageStrip } from './PageStrip';
@@ -59,7 +60,9 @@ export function ResultView({
       {children}
     </>
   );
-  const nextToolCard = findToolsForFiles(results.map(getRecordKind)).length > 0 && (
+  const hasNextTool =
+    results.length <= MAX_FILE_COUNT && findToolsForFiles(results.map(getRecordKind)).length > 0;
+  const nextToolCard = hasNextTool && (
     <Card isList>
       <ListRow
         hasChevron

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { promptFileName } from '@/components/files/promptFileName';
@@ -33,12 +33,14 @@ export function useResultActions(jobResults: ResultFile[]) {
   const [downloadNames, setDownloadNames] = useState<Record<string, string>>({});
   const { busyAction, runExclusively } = useExclusiveAction<'save' | ShareTarget>();
   const [isHandedOver, setIsHandedOver] = useState(false);
+  const isSaveCancelled = useRef(false);
 
   const results = jobResults.map((result) => ({
     ...result,
     name: records[result.uri]?.name ?? names[result.uri] ?? result.name,
   }));
   const downloadsDirectory = getDownloadsDirectory(activeProfile);
+  const savedCount = results.filter((result) => result.uri in downloadNames).length;
   const isInLibrary = (result: ResultFile) => result.uri in records;
 
   async function saveResult(result: ResultFile) {
@@ -61,7 +63,8 @@ export function useResultActions(jobResults: ResultFile[]) {
         ? [...downloadsDirectory, downloadNames[results[0].uri]]
         : downloadsDirectory,
     isInLibrary,
-    isSaved: results.length > 0 && results.every((result) => result.uri in downloadNames),
+    savedCount,
+    isSaved: results.length > 0 && savedCount === results.length,
     /** Whether leaving would lose the only copy of a result. */
     hasUnsavedWork: !isHandedOver && !results.every(isInLibrary),
     async rename(result: ResultFile) {
@@ -70,10 +73,16 @@ export function useResultActions(jobResults: ResultFile[]) {
     },
     save: () =>
       runExclusively('save', async () => {
+        isSaveCancelled.current = false;
         for (const result of results) {
+          if (isSaveCancelled.current) return;
           if (!(result.uri in downloadNames)) await saveResult(result);
         }
       }),
+    /** Stops after the current file. The next Save continues from there. */
+    cancelSave() {
+      isSaveCancelled.current = true;
+    },
     share: (target: ShareTarget) =>
       runExclusively(target, () => shareFiles(results, target, services)),
     async openInAnotherTool() {

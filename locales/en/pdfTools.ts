@@ -55,6 +55,7 @@ export const pdfTools = {
     replacesPassword: 'The new password replaces the one this PDF has now.',
     notRecoverable: 'Note the password down. The app doesn’t keep it and can’t recover it.',
     formsRefuse: 'Many forms refuse a locked PDF, so keep your original too.',
+    done: 'This copy is locked. It opens only with your password.',
     errors: {
       tooShort: 'Use at least {{minimum}} characters.',
       tooLong: 'This password is too long for a PDF. Use a shorter one.',

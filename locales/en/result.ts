@@ -20,6 +20,7 @@ export const result = {
   shareAll: 'Share all',
   saveAnyway: 'Save anyway',
   saved: 'Saved in your Library and in',
+  savedCount: '{{saved}} of {{total}} saved',
   savingFor: 'Saving for {{name}}',
   over: {
     title: 'Any smaller and it can’t be read',

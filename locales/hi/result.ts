@@ -22,6 +22,7 @@ export const result: typeof en.result = {
   shareAll: 'सभी शेयर करें',
   saveAnyway: 'फिर भी सेव करें',
   saved: 'लाइब्रेरी में और यहाँ सेव हुई',
+  savedCount: '{{total}} में से {{saved}} सेव हुईं',
   savingFor: '{{name}} के लिए सेव होगी',
   over: {
     title: 'इससे छोटी करने पर पढ़ी नहीं जाएगी',

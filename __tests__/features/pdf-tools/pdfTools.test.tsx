@@ -72,6 +72,24 @@ describe('SplitScreen', () => {
     expect(screen.getByRole('radio', { name: 'By size' })).toBeChecked();
   });
 
+  it('saves each part once when a cancelled Save is resumed', async () => {
+    await openToolWithPages('split', 3);
+    await userEvent.press(screen.getByRole('radio', { name: 'Every page' }));
+    await pressButton('Run');
+    const { downloads } = getContext().services;
+    let finishFirstSave = () => {};
+    const firstSave = new Promise<void>((resolve) => (finishFirstSave = resolve));
+    const save = jest.spyOn(downloads, 'save').mockReturnValueOnce(firstSave);
+    await pressButton('Save all 3');
+    await pressButton('Cancel');
+    finishFirstSave();
+    await screen.findByRole('button', { name: 'Save all 3' });
+    expect(screen.getByText('1 of 3 saved')).toBeOnTheScreen();
+    await pressButton('Save all 3');
+    await screen.findByRole('button', { name: 'Done' });
+    expect(save).toHaveBeenCalledTimes(3);
+  });
+
   it('says that a PDF of one page cannot be split', async () => {
     await openToolWithPages('split', 1);
     expect(screen.getByText('This PDF has only one page')).toBeOnTheScreen();

@@ -25,6 +25,8 @@ interface PdfToolFlowProps {
   hasEdits?: boolean;
   /** The next step, shown when the result has several files and some are over the limit. */
   overLimitAdvice?: string;
+  /** Confirms a change that the result's preview does not show. */
+  successMessage?: string;
   /** The options step. */
   children: ReactNode;
 }
@@ -34,6 +36,7 @@ export function PdfToolFlow({
   requiresSource,
   hasEdits,
   overLimitAdvice,
+  successMessage,
   children,
 }: PdfToolFlowProps) {
   return (
@@ -42,6 +45,7 @@ export function PdfToolFlow({
       requiresSource={requiresSource}
       renderResult={({ files, limit }) => (
         <ResultView results={files} limit={limit} onBack={tool.job.reset}>
+          {successMessage && <Notice tone="success" message={successMessage} />}
           {overLimitAdvice &&
             files.length > 1 &&
             files.some((file) => isOverLimit(file.sizeBytes, limit)) && (

@@ -63,7 +63,11 @@ export function LockScreen() {
   }
 
   return (
-    <PdfToolFlow tool={tool} hasEdits={texts.password !== ''}>
+    <PdfToolFlow
+      tool={tool}
+      hasEdits={texts.password !== ''}
+      successMessage={t('pdfTools.lock.done')}
+    >
       {tool.pdf && renderOptions(tool.pdf)}
     </PdfToolFlow>
   );

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/dialogs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { dismissSnackbar } from '@/components/ui/Snackbar';
 import { addRotation } from '@/domain/geometry';
 import { listSourcePages } from '@/domain/sourcePages';
 import { extractPages, organizePages } from '@/operations/pdf/pageTools';
@@ -43,6 +44,12 @@ function OrganizeFlow({ tool }: { tool: PdfTool }) {
     );
   }
 
+  function restorePages() {
+    // The Undo of the last deletion would now move that page.
+    dismissSnackbar();
+    list.setPages(originalPages);
+  }
+
   async function changeSource() {
     if (!hasEdits || (await confirmDiscard())) await tool.pickSources();
   }
@@ -72,11 +79,7 @@ function OrganizeFlow({ tool }: { tool: PdfTool }) {
   );
   const footer = list.pages.length === 0 && (
     <EmptyState icon="file-remove-outline" title={t('pdfTools.organize.noPages')}>
-      <Button
-        variant="secondary"
-        label={t('pdfTools.organize.restore')}
-        onPress={() => list.setPages(originalPages)}
-      />
+      <Button variant="secondary" label={t('pdfTools.organize.restore')} onPress={restorePages} />
     </EmptyState>
   );
 
