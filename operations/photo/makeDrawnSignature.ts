@@ -4,7 +4,7 @@ import type { Signature } from '@/domain/signature';
 
 import type { OperationContext } from '../context';
 import { renderSignature } from '../drawing/renderSignature';
-import { encodePhoto, type PhotoFile } from './makePhoto';
+import { encodePhoto, type PhotoFile } from './encodePhoto';
 
 /** For a rule without exact pixels: 6 × 2 cm at about 300 DPI, the usual signature box. */
 const DEFAULT_SIZE_PX = { width: 720, height: 240 };

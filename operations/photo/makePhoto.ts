@@ -1,22 +1,16 @@
 import { createCrop, FULL_CROP, getCropRegion, type Crop } from '@/domain/crop';
-import type { ImageSource, ResultFile } from '@/domain/files';
+import type { ImageSource } from '@/domain/files';
 import { fitInside, type Size } from '@/domain/geometry';
 import { limitPixelCount, scalePixelSize } from '@/domain/jpegSettings';
-import { buildPhotoName, getOutputSize } from '@/domain/photoOutput';
-import {
-  DEFAULT_DPI,
-  getAspectRatio,
-  isInkSubject,
-  type InkSubject,
-  type PhotoRule,
-} from '@/domain/photoRule';
+import { getOutputSize } from '@/domain/photoOutput';
+import { getAspectRatio, isInkSubject, type InkSubject, type PhotoRule } from '@/domain/photoRule';
 import { scaleProgress } from '@/domain/progress';
 import type { DecodedImage } from '@/services/images';
 
 import { createJobUri, type OperationContext } from '../context';
-import { encodeImageToLimit } from '../image/encodeImage';
 import { withImage } from '../image/withImage';
 import { cropSource, decodeCrop } from './cropSource';
+import { encodePhoto, PREPARED_PROGRESS, type PhotoFile } from './encodePhoto';
 
 /** Decoding more pixels than the result has lets the resize filter them, and rounds a crop less. */
 const OVERSAMPLING = 2;
@@ -24,7 +18,6 @@ const OVERSAMPLING = 2;
 const MIN_CLEAN_UP_SIDE_PX = 1200;
 const MAX_CLEAN_UP_PIXEL_COUNT = 4_000_000;
 const INTERMEDIATE_QUALITY = 100;
-const PREPARED_PROGRESS = 0.6;
 
 export interface PhotoRequest {
   source: ImageSource;
@@ -37,8 +30,6 @@ export interface PhotoRequest {
   /** Whether to whiten the paper of an ink subject. Defaults to true. */
   isCleaned?: boolean;
 }
-
-export type PhotoFile = ResultFile & Size;
 
 /** Crops, cleans and resizes `source`, and encodes it to meet `rule`. */
 export function makePhoto(request: PhotoRequest, context: OperationContext): Promise<PhotoFile> {
@@ -58,20 +49,6 @@ export async function preparePhoto(
     ? decodeCleanedCrop({ source, crop }, inkSubject, size, context)
     : decodeCrop({ source, crop }, OVERSAMPLING * Math.max(size.width, size.height), context);
   return withImage(pendingImage, (image) => image.transform({ resize: size }));
-}
-
-/** Encodes the picture into the rule's KB range, with its DPI and name, and releases it. */
-export function encodePhoto(
-  pendingImage: Promise<DecodedImage>,
-  rule: PhotoRule,
-  context: OperationContext,
-): Promise<PhotoFile> {
-  const options = { limit: rule.limit, canScale: false, dpi: rule.dpi ?? DEFAULT_DPI };
-  const onProgress = scaleProgress(context.onProgress, PREPARED_PROGRESS, 1);
-  return withImage(pendingImage, async (image) => ({
-    ...(await encodeImageToLimit(image, options, { ...context, onProgress })),
-    name: buildPhotoName(rule),
-  }));
 }
 
 async function decodeCleanedCrop(

@@ -9,7 +9,8 @@ import { drawImage, type DrawnImage } from '../drawing/drawImage';
 import { shapeText } from '../drawing/renderText';
 import { encodeJpeg } from '../image/encodeImage';
 import { withImage } from '../image/withImage';
-import { encodePhoto, preparePhoto, type PhotoFile, type PhotoRequest } from './makePhoto';
+import { encodePhoto, type PhotoFile } from './encodePhoto';
+import { preparePhoto, type PhotoRequest } from './makePhoto';
 
 /** `makePhoto`, with a name and a date in black on white across the bottom. */
 export async function makeStripPhoto(

@@ -72,6 +72,17 @@ test('makePhoto enlarges a source that is smaller than the rule', async () => {
   expect(await readImageMetadata(bytes)).toMatchObject({ width: 413, height: 531 });
 });
 
+test('makePhoto softens a picture that is too detailed for its limit', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+  const create = { width: 600, height: 600, channels: 3, background: 'gray', noise } as const;
+  const input = await sharp({ create }).greyscale().linear(2, -128).png().toBuffer();
+  expect((await sharp(input).jpeg({ quality: 30 }).toBuffer()).length).toBeGreaterThan(51_200);
+  const bytes = await makeBytes(input, { rule: getPresetRule(BUILT_IN_PRESETS.square) });
+
+  expect(await readImageMetadata(bytes)).toMatchObject({ width: 600, height: 600 });
+  expect(bytes.length).toBeLessThanOrEqual(50_000);
+});
+
 test('makePhoto drops the location', async () => {
   const input = await createPhotoJpeg({ hasLocation: true });
   const bytes = await makeBytes(input, { rule: PASSPORT_RULE });

@@ -10,8 +10,9 @@ import type { ImageSource } from '@/domain/files';
 import { isVisiblyEnlarged } from '@/domain/photoOutput';
 import { EMPTY_SIGNATURE, type Signature } from '@/domain/signature';
 import { useToolRoute } from '@/hooks/useAppNavigation';
+import type { PhotoFile } from '@/operations/photo/encodePhoto';
 import { makeDrawnSignature } from '@/operations/photo/makeDrawnSignature';
-import { makePhoto, type PhotoFile } from '@/operations/photo/makePhoto';
+import { makePhoto } from '@/operations/photo/makePhoto';
 import { makeStripPhoto } from '@/operations/photo/makeStripPhoto';
 
 import { CropStep } from '../components/CropStep';
