@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { describeRule, SUBJECT_ICONS } from '@/components/tool/describeRule';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon, IconTile } from '@/components/ui/Icon';
@@ -14,7 +15,6 @@ import { fitInside } from '@/domain/geometry';
 import { getPresetRule, type SizePreset } from '@/domain/sizePreset';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { describeRule, SUBJECT_ICONS } from '../describeRule';
 import type { SizeChoice } from '../hooks/useSizeChoice';
 
 const SHAPE_BOUNDS = { width: 44, height: 44 };

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { describeRule } from '@/components/tool/describeRule';
 import { Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import type { PhotoRule } from '@/domain/photoRule';
-
-import { describeRule } from '../describeRule';
 
 export function RulePills({ rule }: { rule: PhotoRule }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SUBJECT_ICONS } from '@/components/tool/describeRule';
 import { ToolHeader } from '@/components/tool/ToolFlow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,7 +9,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { PhotoRule } from '@/domain/photoRule';
 
-import { SUBJECT_ICONS } from '../describeRule';
 import { RulePills } from './RulePills';
 
 interface StartStepProps {

@@ -6,7 +6,7 @@ import { THEMES } from '@/constants/theme';
 import { getStripFraction } from '@/domain/photoStrip';
 
 /** The font size at which a line fills its share of the strip, as in the result. */
-const FONT_SIZE_PER_LINE_HEIGHT = 0.68;
+const FONT_SIZE_PER_LINE_HEIGHT = 0.62;
 
 /** The strip as it will cover the bottom of the cropper's frame. */
 export function StripPreview({ lines }: { lines: string[] }) {

@@ -12,7 +12,7 @@ export const SUBJECT_ICONS: Record<PhotoSubject, IconName> = {
   other: 'image-outline',
 };
 
-function describeSize(t: TFunction, size: PhotoSize): string[] {
+export function describeSize(t: TFunction, size: PhotoSize): string[] {
   switch (size.kind) {
     case 'exact':
       return [t('photo.rule.pixels', { width: size.width, height: size.height })];
