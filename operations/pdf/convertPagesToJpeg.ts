@@ -1,5 +1,5 @@
 import type { SizeLimit } from '@/domain/compressGoal';
-import { buildFileName, splitFileName } from '@/domain/fileNames';
+import { buildFileName } from '@/domain/fileNames';
 import { JPEG_MIME, type ImageSource, type PdfSource, type ResultFile } from '@/domain/files';
 import type { Rotation } from '@/domain/geometry';
 import type { SourcePage } from '@/domain/sourcePages';
@@ -16,7 +16,7 @@ import {
   PAGE_QUALITY,
   prepareImage,
 } from './prepareImage';
-import { getPdfInput, listLossNotices } from './results';
+import { buildSuffixedName, getPdfInput, listLossNotices } from './results';
 
 const RENDER_DPI = 200;
 
@@ -44,10 +44,10 @@ export async function convertPagesToJpeg(
     const image = source.kind === 'pdf' ? await renderPage(source, pageIndex, context) : source;
     try {
       const file = await exportImage(image, rotation, limit, pageContext);
-      const stem = name ? getNumberedStem(name, index, pages.length) : getSourceStem(page);
+      const fileName = name ? buildNumberedName(name, index, pages.length) : buildPageName(page);
       const paddingNotices = file.notices.filter((notice) => notice === 'padded');
       const notices = [...listLossNotices([source]), ...paddingNotices];
-      results.push({ ...file, name: buildFileName(stem, JPEG_MIME), notices });
+      results.push({ ...file, name: fileName, notices });
     } finally {
       if (image !== source) await context.services.files.remove(image.uri);
     }
@@ -55,13 +55,15 @@ export async function convertPagesToJpeg(
   return results;
 }
 
-function getNumberedStem(name: string, index: number, count: number): string {
-  return count === 1 ? name : `${splitFileName(name).stem}_${index + 1}`;
+function buildNumberedName(name: string, index: number, count: number): string {
+  if (count === 1) return buildFileName(name, JPEG_MIME);
+  return buildSuffixedName(name, String(index + 1), JPEG_MIME);
 }
 
-function getSourceStem({ source, pageIndex }: SourcePage): string {
-  const { stem } = splitFileName(source.name);
-  return source.kind === 'pdf' && source.pageSizes.length > 1 ? `${stem}_p${pageIndex + 1}` : stem;
+function buildPageName({ source, pageIndex }: SourcePage): string {
+  return source.kind === 'pdf' && source.pageSizes.length > 1
+    ? buildSuffixedName(source.name, `p${pageIndex + 1}`, JPEG_MIME)
+    : buildFileName(source.name, JPEG_MIME);
 }
 
 async function renderPage(

@@ -1,6 +1,6 @@
 import { buildFileName, splitFileName } from '@/domain/fileNames';
 import { PDF_MIME } from '@/domain/files';
-import type { PdfSource, ResultNotice, Source } from '@/domain/files';
+import type { OutputMime, PdfSource, ResultNotice, Source } from '@/domain/files';
 import type { PdfInput } from '@/engine/protocol/documentJobs';
 
 const STALE_SUFFIX = /_(locked|unlocked|\d+KB)$/;
@@ -12,7 +12,13 @@ export function getPdfInput({ uri, password }: PdfSource): PdfInput {
 /** Returns a name such as Marksheet_signed.pdf. It replaces a suffix that would be false. */
 export function buildResultName(source: Source, suffix: string): string {
   const stem = splitFileName(source.name).stem.replace(STALE_SUFFIX, '');
-  return buildFileName(`${stem}_${suffix}`, PDF_MIME);
+  return buildSuffixedName(stem, suffix, PDF_MIME);
+}
+
+/** Adds `suffix` after a long `name` is truncated, so that the names of parts stay distinct. */
+export function buildSuffixedName(name: string, suffix: string, mime: OutputMime): string {
+  const { stem, extension } = splitFileName(buildFileName(name, mime));
+  return `${stem}_${suffix}.${extension}`;
 }
 
 /** What a result made from `sources` no longer has. */
