@@ -1,5 +1,6 @@
 import { getTargetRange, isOverLimit, type SizeLimit } from '@/domain/compressGoal';
 import type { PdfSource, ResultFile } from '@/domain/files';
+import { clamp } from '@/domain/geometry';
 import type { PageRange } from '@/domain/pageRanges';
 import { scaleProgress } from '@/domain/progress';
 
@@ -19,8 +20,8 @@ function divideRange({ firstNumber, lastNumber }: PageRange, maxPageCount: numbe
 }
 
 /**
- * Writes all pages, in order, to PDFs that each fit `limit`. A part that is still over after
- * compression is divided again, so only a part of one page can be over.
+ * Writes all pages, in order, to PDFs that each fit `limit`. A part that is over after compression,
+ * or that lost its text to fit, is divided again. So only a part of one page can be either.
  */
 export async function splitPdfBySize(
   source: PdfSource,
@@ -37,12 +38,16 @@ export async function splitPdfBySize(
     const files = await splitPdf(source, { ranges, limit }, { ...context, onProgress });
     const nextRanges: PageRange[] = [];
     for (const [index, file] of files.entries()) {
-      if (file.pageCount === 1 || !isOverLimit(file.sizeBytes, limit)) {
+      const isFinal =
+        !isOverLimit(file.sizeBytes, limit) && !file.notices.includes('pagesRasterized');
+      if (isFinal || file.pageCount === 1) {
         parts.push({ firstNumber: ranges[index].firstNumber, file });
         continue;
       }
       const fittingPageCount = Math.floor((file.pageCount * maxBytes) / file.sizeBytes);
-      nextRanges.push(...divideRange(ranges[index], Math.max(1, fittingPageCount)));
+      nextRanges.push(
+        ...divideRange(ranges[index], clamp(fittingPageCount, 1, file.pageCount - 1)),
+      );
       await context.services.files.remove(file.uri);
     }
     ranges = nextRanges;

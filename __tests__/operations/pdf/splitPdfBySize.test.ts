@@ -10,11 +10,13 @@ const { getContext, importPdf, readResult } = setUpPdfOperations();
 const LIMIT = { maxKB: 10 };
 
 /** Each page holds about its entry of `pageSizesKB` in incompressible text. */
-async function importDensePdf(pageSizesKB: number[]) {
+async function importDensePdf(pageSizesKB: number[], fontSize = 5) {
   const pdf = await createLabelledPdf('A', pageSizesKB.length);
   pageSizesKB.forEach((sizeKB, pageIndex) => {
     const lines = Array.from({ length: sizeKB * 9 }, () => randomBytes(84).toString('base64'));
-    pdf.getPage(pageIndex).drawText(lines.join('\n'), { x: 5, y: 590, size: 5, lineHeight: 5 });
+    pdf
+      .getPage(pageIndex)
+      .drawText(lines.join('\n'), { x: 5, y: 590, size: fontSize, lineHeight: fontSize });
   });
   return importPdf(pdf);
 }
@@ -30,6 +32,13 @@ test('splitPdfBySize keeps every page once, in order', async () => {
   const parts = await Promise.all(results.map(readResult));
   const labels = parts.flatMap(({ pages }) => pages.map(({ texts }) => texts[0].text));
   expect(labels).toEqual(['A 1', 'A 2', 'A 3', 'A 4']);
+});
+
+test('splitPdfBySize divides a part instead of rasterizing its text', async () => {
+  // Text this small takes fewer bytes as a picture, so both pages together fit only that way.
+  const source = await importDensePdf([12, 12], 1);
+  const results = await splitPdfBySize(source, { maxKB: 20 }, getContext());
+  expect(results).toMatchObject([{ notices: [] }, { notices: [] }]);
 });
 
 test('splitPdfBySize writes one file when the whole PDF fits', async () => {
