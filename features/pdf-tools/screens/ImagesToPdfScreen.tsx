@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PageGrid } from '@/components/tool/pageGrid/PageGrid';
 import { usePageList } from '@/components/tool/pageGrid/usePageList';
+import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
+import { usePdfTool } from '@/components/tool/usePdfTool';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { IMAGE_PAGE_SIZES, listSourcePages, type ImagePageSize } from '@/domain/sourcePages';
@@ -11,8 +13,6 @@ import { convertImagesToPdf } from '@/operations/pdf/pageTools';
 
 import { GridHeading } from '../components/GridHeading';
 import { LimitRow } from '../components/LimitRow';
-import { PdfToolFlow } from '../components/PdfToolFlow';
-import { usePdfTool } from '../hooks/usePdfTool';
 
 export function ImagesToPdfScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { SourceCard } from '@/components/tool/SourceCard';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
+import { usePdfTool } from '@/components/tool/usePdfTool';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { PasswordField } from '@/components/ui/TextField';
@@ -13,9 +15,6 @@ import {
   type NewPasswordError,
 } from '@/domain/pdfPassword';
 import { lockPdf } from '@/operations/pdf/editTools';
-
-import { PdfToolFlow } from '../components/PdfToolFlow';
-import { usePdfTool } from '../hooks/usePdfTool';
 
 export function LockScreen() {
   const { t } = useTranslation();

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getSourceFacts } from '@/components/files/describeFile';
 import { OptionalLimitFields } from '@/components/tool/LimitFields';
+import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
+import { usePdfTool } from '@/components/tool/usePdfTool';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { showSnackbar } from '@/components/ui/Snackbar';
@@ -12,9 +14,7 @@ import { formatSize } from '@/domain/formatSize';
 import { useLimitForm } from '@/hooks/useLimitForm';
 import { mergeSources } from '@/operations/pdf/pageTools';
 
-import { PdfToolFlow } from '../components/PdfToolFlow';
 import { SourceList } from '../components/SourceList';
-import { usePdfTool } from '../hooks/usePdfTool';
 
 const MIN_SOURCE_COUNT = 2;
 

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { PageGrid } from '@/components/tool/pageGrid/PageGrid';
 import { usePageList } from '@/components/tool/pageGrid/usePageList';
 import { usePageSelection } from '@/components/tool/pageGrid/usePageSelection';
+import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { SourceCard } from '@/components/tool/SourceCard';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
+import { usePdfTool, type PdfTool } from '@/components/tool/usePdfTool';
 import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/dialogs';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,8 +19,6 @@ import { extractPages, organizePages } from '@/operations/pdf/pageTools';
 
 import { GridHeading } from '../components/GridHeading';
 import { LimitRow } from '../components/LimitRow';
-import { PdfToolFlow } from '../components/PdfToolFlow';
-import { usePdfTool, type PdfTool } from '../hooks/usePdfTool';
 
 const MODES = ['arrange', 'extract'] as const;
 

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { PageGrid } from '@/components/tool/pageGrid/PageGrid';
 import { usePageList } from '@/components/tool/pageGrid/usePageList';
 import { usePageSelection } from '@/components/tool/pageGrid/usePageSelection';
+import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { SourceCard } from '@/components/tool/SourceCard';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
+import { usePdfTool, type PdfTool } from '@/components/tool/usePdfTool';
 import { listSourcePages } from '@/domain/sourcePages';
 import { convertPagesToJpeg } from '@/operations/pdf/convertPagesToJpeg';
 
 import { LimitRow } from '../components/LimitRow';
-import { PdfToolFlow } from '../components/PdfToolFlow';
-import { usePdfTool, type PdfTool } from '../hooks/usePdfTool';
 
 function PdfToJpgFlow({ tool }: { tool: PdfTool }) {
   const { t } = useTranslation();

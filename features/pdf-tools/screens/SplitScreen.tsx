@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { PageStrip } from '@/components/tool/PageStrip';
+import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { SourceCard } from '@/components/tool/SourceCard';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
+import { usePdfTool } from '@/components/tool/usePdfTool';
 import type { PdfSource } from '@/domain/files';
 import { splitPdf } from '@/operations/pdf/pageTools';
 import { splitPdfBySize } from '@/operations/pdf/splitPdfBySize';
 
-import { PdfToolFlow } from '../components/PdfToolFlow';
 import { SplitFields } from '../components/SplitFields';
 import { UnsuitableSourceScreen } from '../components/UnsuitableSourceScreen';
-import { usePdfTool } from '../hooks/usePdfTool';
 import { useSplitForm } from '../hooks/useSplitForm';
 
 export function SplitScreen() {

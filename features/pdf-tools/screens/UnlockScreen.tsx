@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { SourceCard } from '@/components/tool/SourceCard';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
+import { usePdfTool } from '@/components/tool/usePdfTool';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TOOLS } from '@/constants/tools';
 import type { PdfSource } from '@/domain/files';
 import { unlockPdf } from '@/operations/pdf/editTools';
 
-import { PdfToolFlow } from '../components/PdfToolFlow';
 import { UnsuitableSourceScreen } from '../components/UnsuitableSourceScreen';
-import { usePdfTool } from '../hooks/usePdfTool';
 
 /** It has no password field: the import has already asked for the password and checked it. */
 export function UnlockScreen() {

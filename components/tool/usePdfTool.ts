@@ -1,8 +1,9 @@
-import { confirmSignatureLoss } from '@/components/tool/confirmSignatureLoss';
-import { useTool } from '@/components/tool/useTool';
 import type { SizeLimit } from '@/domain/compressGoal';
 import type { ResultFile } from '@/domain/files';
 import type { Operation } from '@/hooks/useJob';
+
+import { confirmSignatureLoss } from './confirmSignatureLoss';
+import { useTool } from './useTool';
 
 export type PdfTool = ReturnType<typeof usePdfTool>;
 

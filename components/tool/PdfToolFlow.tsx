@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { ResultView } from '@/components/tool/ResultView';
-import { ToolFlow } from '@/components/tool/ToolFlow';
 import { confirmDiscard } from '@/components/ui/dialogs';
 import { Notice } from '@/components/ui/Notice';
 import { isOverLimit } from '@/domain/compressGoal';
 import { useBackStep } from '@/hooks/useBackStep';
 
-import type { PdfTool } from '../hooks/usePdfTool';
+import { ResultView } from './ResultView';
+import { ToolFlow } from './ToolFlow';
+import type { PdfTool } from './usePdfTool';
 
 /** Mounted with the options only: the other steps handle Back themselves. */
 function DiscardGuard() {
