@@ -2,12 +2,19 @@ import { type PDFDocument, PDFRawStream } from 'pdf-lib';
 
 import { clamp, POINTS_PER_INCH, type Size } from '@/domain/geometry';
 
-import { deleteKeys } from '../document/dictValues';
+import { deleteKeys, getValue } from '../document/dictValues';
 import { savePdf } from '../document/savePdf';
 import type { RgbaImage } from '../rgbaImage';
+import { createLayersForm } from '../scan/layers/layersForm';
 import { decodePdfImage } from './decodePdfImage';
 import type { PdfImage } from './pdfImages';
-import { type EncodedRaster, getImageEntries, type Raster, type RasterPlan } from './rasterPlan';
+import {
+  type EncodedRaster,
+  getImageEntries,
+  type Raster,
+  type RasterEncoding,
+  type RasterPlan,
+} from './rasterPlan';
 
 /** A smaller image saves little, and is often a QR code or a logo that must stay sharp. */
 const MIN_IMAGE_BYTES = 3000;
@@ -49,6 +56,18 @@ function createJpegStream({ stream }: PdfImage, encoded: EncodedRaster): PDFRawS
   return PDFRawStream.of(dict, encoded.jpeg);
 }
 
+function createStream(image: PdfImage, encoding: RasterEncoding | null): PDFRawStream {
+  if (!encoding) return image.stream;
+  if ('jpeg' in encoding) return createJpegStream(image, encoding);
+  return createLayersForm(image.stream.dict.context, encoding);
+}
+
+/** A form XObject can replace an image that a page draws, unless these entries apply to it. */
+function allowsLayers({ stream, pageIndexes }: PdfImage): boolean {
+  const imageOnlyKeys = ['Mask', 'SMask', 'OC'];
+  return pageIndexes.length > 0 && !imageOnlyKeys.some((key) => getValue(stream.dict, key));
+}
+
 /** Re-encodes `allImages` in place. `currentBytes` is the size of `pdf` when saved as it is. */
 export function createImagePlan(
   pdf: PDFDocument,
@@ -59,6 +78,8 @@ export function createImagePlan(
   const decodeImage = createCachingDecoder();
   const rasters = images.map((image): Raster => ({
     currentBytes: image.stream.contents.length,
+    sizePt: image.displayedSizePt,
+    allowsLayers: allowsLayers(image),
     getSizePx: (dpi) => getSizeAtDpi(image, dpi),
     getPixels: () => decodeImage(image),
   }));
@@ -69,7 +90,7 @@ export function createImagePlan(
     buildPdf(encodedImages) {
       images.forEach((image, index) => {
         const encoded = encodedImages[index];
-        pdf.context.assign(image.ref, encoded ? createJpegStream(image, encoded) : image.stream);
+        pdf.context.assign(image.ref, createStream(image, encoded));
       });
       return savePdf(pdf);
     },

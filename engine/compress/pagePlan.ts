@@ -7,7 +7,8 @@ import { findReachableDicts } from '../document/objectGraph';
 import { savePdf } from '../document/savePdf';
 import { getPageSizes, type PdfiumDocument } from '../pdfium/document';
 import { getRenderSize, renderPage } from '../pdfium/render';
-import { type EncodedRaster, getImageEntries, type RasterPlan } from './rasterPlan';
+import { createLayersForm } from '../scan/layers/layersForm';
+import { getImageEntries, type RasterEncoding, type RasterPlan } from './rasterPlan';
 import { getReadingSize } from './readingSize';
 
 const FILE_OVERHEAD_BYTES = 400;
@@ -25,10 +26,14 @@ export function canRenderAllFonts(pdf: PDFDocument): boolean {
     );
 }
 
-function addImagePage(pdf: PDFDocument, { width, height }: Size, encoded: EncodedRaster): void {
+function addImagePage(pdf: PDFDocument, { width, height }: Size, encoded: RasterEncoding): void {
   const { context } = pdf;
   const { node } = pdf.addPage([width, height]);
-  const image = context.register(context.stream(encoded.jpeg, getImageEntries(encoded)));
+  const image = context.register(
+    'jpeg' in encoded
+      ? context.stream(encoded.jpeg, getImageEntries(encoded))
+      : createLayersForm(context, encoded),
+  );
   const content = context.stream(
     `q ${width.toFixed(3)} 0 0 ${height.toFixed(3)} 0 0 cm /Page Do Q`,
   );
@@ -42,6 +47,8 @@ export function createPagePlan(document: PdfiumDocument): RasterPlan {
   return {
     rasters: pageSizes.map((sizePt, pageIndex) => ({
       currentBytes: Infinity,
+      sizePt: getReadingSize(sizePt, sizePt),
+      allowsLayers: true,
       getSizePx: (dpi) => getRenderSize(getReadingSize(sizePt, sizePt), dpi),
       getPixels: async (sizePx) => renderPage(document, pageIndex, sizePx),
     })),
@@ -49,7 +56,7 @@ export function createPagePlan(document: PdfiumDocument): RasterPlan {
     async buildPdf(encodedPages) {
       const pdf = await PDFDocument.create({ updateMetadata: false });
       encodedPages.forEach((encoded, pageIndex) => {
-        if (!encoded) throw new Error(`pageIndex ${pageIndex} has no JPEG`);
+        if (!encoded) throw new Error(`pageIndex ${pageIndex} has no encoding`);
         addImagePage(pdf, pageSizes[pageIndex], encoded);
       });
       return savePdf(pdf);

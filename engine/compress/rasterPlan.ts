@@ -3,6 +3,7 @@ import type { Size } from '@/domain/geometry';
 import { encodeJpeg } from '../jpeg/encodeJpeg';
 import { resizeImage } from '../resizeImage';
 import { RGBA_CHANNEL_COUNT, type RgbaImage } from '../rgbaImage';
+import type { ScanLayers } from '../scan/layers/encodeLayers';
 import type { RasterSetting } from './rasterSettings';
 import { resizeSample } from './resizeSample';
 
@@ -10,6 +11,10 @@ import { resizeSample } from './resizeSample';
 export interface Raster {
   /** The size of the form that it has now. A JPEG replaces it only if the JPEG is smaller. */
   currentBytes: number;
+  /** The size at which it is read. */
+  sizePt: Size;
+  /** False where only an image can stand, so that the scan encoder's layers cannot. */
+  allowsLayers: boolean;
   getSizePx(dpi: number): Size;
   /** At `sizePx` or any larger size. Null if it cannot be decoded. */
   getPixels(sizePx: Size): Promise<RgbaImage | null>;
@@ -20,17 +25,23 @@ export interface EncodedRaster extends Size {
   isGray: boolean;
 }
 
-/** A way to rebuild a PDF from JPEGs. */
+export type RasterEncoding = EncodedRaster | ScanLayers;
+
+/** A way to rebuild a PDF from encoded rasters. */
 export interface RasterPlan {
   rasters: Raster[];
   /** The expected size of everything in the file but the rasters. */
   fixedBytes: number;
   /** `encoded` has one entry for each raster; null keeps its current form. */
-  buildPdf(encoded: (EncodedRaster | null)[]): Promise<Uint8Array>;
+  buildPdf(encoded: (RasterEncoding | null)[]): Promise<Uint8Array>;
 }
 
 /** The largest difference between channels that is not visible as colour. */
 const GRAY_TOLERANCE = 4;
+
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
 
 function isGrayImage({ data }: RgbaImage): boolean {
   for (let offset = 0; offset < data.length; offset += RGBA_CHANNEL_COUNT) {

@@ -2,19 +2,16 @@ import { getTargetRange, type SizeLimit } from '@/domain/compressGoal';
 import { searchSize } from '@/domain/sizeSearch';
 
 import { type JobControl, scaleControl } from '../jobContext';
+import { estimateScanBytes } from '../jpeg/estimateScanBytes';
 import {
   type EncodedRaster,
   encodeRaster,
   type Raster,
   type RasterPlan,
   sampleRasterBytes,
+  sumBy,
 } from './rasterPlan';
-import {
-  estimateScanBytes,
-  type RasterSetting,
-  SEARCH_SETTINGS,
-  SETTINGS_FOR_MINIMUM,
-} from './rasterSettings';
+import { type RasterSetting, SETTINGS_FOR_MINIMUM } from './rasterSettings';
 
 /** A sample of the rasters calibrates the estimate, so that the first full pass usually fits. */
 const MIN_SAMPLE_COUNT = 3;
@@ -24,10 +21,6 @@ const CALIBRATION_ROUND_COUNT = 2;
 const PROGRESS_PER_PASS = 0.7;
 
 type SizeEstimate = (setting: RasterSetting) => number;
-
-function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 function estimateRasterBytes(raster: Raster, { dpi, quality }: RasterSetting): number {
   return estimateScanBytes(raster.getSizePx(dpi), quality);
@@ -58,6 +51,7 @@ function selectSample(rasters: Raster[]): Raster[] {
 export async function calibrateEstimate(
   plan: RasterPlan,
   limit: SizeLimit,
+  settings: RasterSetting[],
   control: JobControl,
 ): Promise<SizeEstimate> {
   let estimateBytes = createEstimate(plan, 1);
@@ -68,8 +62,7 @@ export async function calibrateEstimate(
   let previousSetting: RasterSetting | undefined;
   for (let round = 0; round < CALIBRATION_ROUND_COUNT; round++) {
     const setting =
-      SEARCH_SETTINGS.findLast((candidate) => estimateBytes(candidate) <= maxBytes) ??
-      SEARCH_SETTINGS[0];
+      settings.findLast((candidate) => estimateBytes(candidate) <= maxBytes) ?? settings[0];
     if (setting === previousSetting) break;
     previousSetting = setting;
 
@@ -104,13 +97,14 @@ export async function buildWithSetting(
 export async function searchRasterPlan(
   plan: RasterPlan,
   limit: SizeLimit,
-  estimateBytes: SizeEstimate,
+  settings: RasterSetting[],
   control: JobControl,
 ): Promise<Uint8Array> {
+  const estimateBytes = await calibrateEstimate(plan, limit, settings, control);
   let progressStart = 0;
   const { output } = await searchSize({
     limit,
-    settings: SEARCH_SETTINGS,
+    settings,
     settingsForMinimum: SETTINGS_FOR_MINIMUM,
     estimateBytes,
     async encode(setting) {

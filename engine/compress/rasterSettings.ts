@@ -1,5 +1,5 @@
 import type { CompressLevel } from '@/domain/compressGoal';
-import type { Size } from '@/domain/geometry';
+import { clamp } from '@/domain/geometry';
 
 export interface RasterSetting {
   dpi: number;
@@ -13,19 +13,25 @@ export const LEVEL_SETTINGS: Record<CompressLevel, RasterSetting> = {
   high: { dpi: 100, quality: 45 },
 };
 
+/** Body text is readable in a JPEG of this resolution. */
+const BODY_TEXT_DPI = 150;
+const TOP_SETTING: RasterSetting = { dpi: 300, quality: 95 };
+
 /**
  * The path of the search, from the smallest readable result to top quality. Print stays readable
- * longer at a low quality than at a low resolution, so the resolution rises first, to 150 DPI.
+ * longer at a low quality than at a low resolution, so the resolution rises first, to `textDpi`.
  */
-const SEARCH_PATH: RasterSetting[] = [
-  { dpi: 72, quality: 30 },
-  { dpi: 110, quality: 32 },
-  { dpi: 150, quality: 40 },
-  { dpi: 150, quality: 70 },
-  { dpi: 200, quality: 75 },
-  { dpi: 300, quality: 85 },
-  { dpi: 300, quality: 95 },
-];
+function createSearchPath(textDpi: number): RasterSetting[] {
+  return [
+    { dpi: 72, quality: 30 },
+    { dpi: 110, quality: 32 },
+    { dpi: textDpi, quality: 40 },
+    { dpi: textDpi, quality: 70 },
+    { dpi: Math.max(textDpi, 200), quality: 75 },
+    { dpi: TOP_SETTING.dpi, quality: 85 },
+    TOP_SETTING,
+  ];
+}
 
 /** Keeps neighbouring settings closer in size than the width of the search's target range. */
 const STEPS_PER_SEGMENT = 20;
@@ -41,25 +47,15 @@ function interpolateSegment(start: RasterSetting, end: RasterSetting): RasterSet
   });
 }
 
-export const SEARCH_SETTINGS: RasterSetting[] = SEARCH_PATH.flatMap((setting, index) =>
-  index === 0 ? [setting] : interpolateSegment(SEARCH_PATH[index - 1], setting),
-);
+/** `smallPrintDpi` is the resolution that the file's smallest print needs, where that is known. */
+export function createSearchSettings(smallPrintDpi = 0): RasterSetting[] {
+  const path = createSearchPath(clamp(smallPrintDpi, BODY_TEXT_DPI, TOP_SETTING.dpi));
+  return path.flatMap((setting, index) =>
+    index === 0 ? [setting] : interpolateSegment(path[index - 1], setting),
+  );
+}
 
-export const SETTINGS_FOR_MINIMUM = interpolateSegment(SEARCH_PATH[SEARCH_PATH.length - 1], {
-  dpi: 300,
+export const SETTINGS_FOR_MINIMUM = interpolateSegment(TOP_SETTING, {
+  ...TOP_SETTING,
   quality: 100,
 });
-
-/** A fit to scanned pages: bytes grow with this power of the pixel count and of the precision. */
-const SIZE_EXPONENT = 0.75;
-const SIZE_FACTOR = 65;
-/** Quantization steps cannot fall below 1, so the size stays finite at quality 100. */
-const MIN_QUANTIZATION_PERCENT = 4;
-
-/** The size of a typical scanned page as a JPEG. Measured sizes calibrate it for each file. */
-export function estimateScanBytes({ width, height }: Size, quality: number): number {
-  // libjpeg's scaling of its quantization tables.
-  const quantizationPercent = quality < 50 ? 5000 / quality : 200 - 2 * quality;
-  const precision = 1 / (quantizationPercent + MIN_QUANTIZATION_PERCENT);
-  return SIZE_FACTOR * (width * height * precision) ** SIZE_EXPONENT;
-}

@@ -14,14 +14,16 @@ import { createImagePlan } from './imagePlan';
 import { optimizeLosslessly } from './optimizeLosslessly';
 import { canRenderAllFonts, createPagePlan } from './pagePlan';
 import { listPdfImages } from './pdfImages';
+import type { RasterPlan } from './rasterPlan';
 import { buildWithSetting, calibrateEstimate, searchRasterPlan } from './rasterSearch';
-import { LEVEL_SETTINGS, SEARCH_SETTINGS } from './rasterSettings';
+import { createSearchSettings, LEVEL_SETTINGS } from './rasterSettings';
+import { searchScanPlan } from './scanSearch';
 
 /** The points of the job's progress at which the two lossy steps start. */
 const IMAGES_PROGRESS = 0.1;
 const PAGES_PROGRESS = 0.85;
-/** Pages are not rendered when the estimate of their smallest size is this many limits or more. */
-const MAX_ESTIMATE_RATIO = 1.5;
+/** Pages are not rendered when the estimate of their smallest JPEGs is this many limits or more. */
+const MAX_ESTIMATE_RATIO = 2;
 
 /** One file, as pdf-lib edits it and as PDFium renders it. */
 export interface OpenPdf {
@@ -38,6 +40,21 @@ function isOver(sizeBytes: number, limit: SizeLimit): boolean {
   return getFitStatus(sizeBytes, limit.maxKB).status === 'over';
 }
 
+/** Fits the rasters with the scan encoder, or as JPEGs where that declines. */
+async function fitPlan(plan: RasterPlan, limit: SizeLimit, control: JobControl) {
+  let scanProgress = 0;
+  const outcome = await searchScanPlan(plan, limit, {
+    ...control,
+    reportProgress(progress) {
+      scanProgress = progress.fraction;
+      control.reportProgress(progress);
+    },
+  });
+  if ('bytes' in outcome) return outcome.bytes;
+  const settings = createSearchSettings(outcome.smallPrintDpi);
+  return searchRasterPlan(plan, limit, settings, scaleControl(control, scanProgress, 1));
+}
+
 /** The pages as pictures; null if those are over the limit too. */
 async function rasterizePages(
   document: PdfiumDocument,
@@ -46,9 +63,10 @@ async function rasterizePages(
 ): Promise<Uint8Array | null> {
   const plan = createPagePlan(document);
   if (isOver(plan.fixedBytes, limit)) return null;
-  const estimateBytes = await calibrateEstimate(plan, limit, control);
-  if (isOver(estimateBytes(SEARCH_SETTINGS[0]) / MAX_ESTIMATE_RATIO, limit)) return null;
-  const bytes = await searchRasterPlan(plan, limit, estimateBytes, control);
+  const settings = createSearchSettings();
+  const estimateBytes = await calibrateEstimate(plan, limit, settings, control);
+  if (isOver(estimateBytes(settings[0]) / MAX_ESTIMATE_RATIO, limit)) return null;
+  const bytes = await fitPlan(plan, limit, control);
   return isOver(bytes.length, limit) ? null : bytes;
 }
 
@@ -75,9 +93,8 @@ export async function shrinkPdf(
   }
 
   const { limit } = goal;
-  const estimateBytes = await calibrateEstimate(plan, limit, control);
   const imagesControl = scaleControl(control, IMAGES_PROGRESS, PAGES_PROGRESS);
-  const bytes = await searchRasterPlan(plan, limit, estimateBytes, imagesControl);
+  const bytes = await fitPlan(plan, limit, imagesControl);
 
   // Rendering helps only where the bytes outside the images, such as fonts, cause the excess.
   const canRasterize =

@@ -1,5 +1,7 @@
 import type { Size } from '@/domain/geometry';
 
+const MAX_PERCENTILE_SAMPLES = 4096;
+
 /** One 8-bit sample per pixel, in rows from the top. */
 export interface Plane extends Size {
   data: Uint8Array;
@@ -7,6 +9,14 @@ export interface Plane extends Size {
 
 export function createPlane({ width, height }: Size): Plane {
   return { width, height, data: new Uint8Array(width * height) };
+}
+
+export function mapPlane(plane: Plane, map: (value: number, index: number) => number): Plane {
+  const result = createPlane(plane);
+  for (let index = 0; index < plane.data.length; index++) {
+    result.data[index] = map(plane.data[index], index);
+  }
+  return result;
 }
 
 /** The size of the grid of `cellPx` × `cellPx` cells that covers `size`. */
@@ -76,4 +86,12 @@ export function interpolateCells(grid: Plane, cellPx: number, size: Size): Plane
     }
   }
   return plane;
+}
+
+/** The value that `fraction` of `values` lie below, or 0 when there are none. */
+export function findPercentile(values: ArrayLike<number>, fraction: number): number {
+  const step = Math.ceil(values.length / MAX_PERCENTILE_SAMPLES) | 1;
+  const length = Math.ceil(values.length / step);
+  const samples = Float32Array.from({ length }, (_, index) => values[index * step]);
+  return samples.sort()[Math.floor(fraction * (length - 1))] ?? 0;
 }

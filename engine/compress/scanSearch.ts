@@ -1,0 +1,164 @@
+import { getTargetRange, type SizeLimit } from '@/domain/compressGoal';
+import { A4_SIZE_PT } from '@/domain/geometry';
+import { searchSize } from '@/domain/sizeSearch';
+
+import type { JobControl } from '../jobContext';
+import { type Raster, type RasterEncoding, type RasterPlan, sumBy } from './rasterPlan';
+import {
+  ANALYSIS_DPI,
+  mayBeScan,
+  prepareRaster,
+  type ScalableRaster,
+  type SizedEncoding,
+} from './scalableRaster';
+
+/** With this budget, JPEG keeps nearly all of the source, so nothing is analysed. */
+const AMPLE_JPEG = { dpi: 200, bitsPerPixel: 0.75 };
+/** Below this budget for each A4 area of raster, JPEG blurs print. */
+const MIN_JPEG_BYTES_PER_A4 = 90_000;
+/** JPEG is sharp from this many times the bytes of the floor. */
+const SHARP_JPEG_FLOOR_RATIO = 8;
+/** From this many it is readable, and better if the best layers leave part of the budget unused. */
+const READABLE_JPEG_FLOOR_RATIO = 3;
+const MIN_BUDGET_USE = 0.87;
+/** Five A4 pages. A batch's analyses are in memory together, at about 1.5 bytes a pixel. */
+const MAX_BATCH_PIXEL_COUNT = 45_000_000;
+/** Neighbouring details are closer in size than the width of the search's target range. */
+const DETAILS = Array.from({ length: 61 }, (_, index) => index / 60);
+/** The part of a batch's time that decoding and analysis take. */
+const PREPARATION_PROGRESS = 0.7;
+
+/** The PDF, or where JPEG alone is better, the resolution that the smallest print needs in it. */
+export type ScanOutcome = { bytes: Uint8Array } | { smallPrintDpi: number };
+
+interface Result {
+  floor: SizedEncoding;
+  chosen: SizedEncoding;
+}
+
+/**
+ * Fits the plan's rasters into `limit` with scans as mixed raster content. The PDF is the smallest
+ * readable one if none fits.
+ *
+ * Rasters are analysed once, a batch at a time, so time is linear and memory is bounded. A batch
+ * gets its area's share of the bytes left. Its rasters all get one detail, and so share the bytes
+ * by their content.
+ */
+export async function searchScanPlan(
+  plan: RasterPlan,
+  limit: SizeLimit,
+  control: JobControl,
+): Promise<ScanOutcome> {
+  const { rasters } = plan;
+  const { maxBytes } = getTargetRange(limit);
+  const bytesPerA4 = (maxBytes - plan.fixedBytes) / sumBy(rasters, getA4Area);
+  const ampleBytes = sumBy(
+    rasters,
+    (raster) => (countPixels(raster, AMPLE_JPEG.dpi) * AMPLE_JPEG.bitsPerPixel) / 8,
+  );
+  if (!rasters.some(mayBeScan) || maxBytes - plan.fixedBytes >= ampleBytes)
+    return { smallPrintDpi: 0 };
+
+  let remainingBytes = maxBytes - (await plan.buildPdf(rasters.map(createEmptyEncoding))).length;
+  const results: Result[] = [];
+  for (const batch of splitIntoBatches(rasters)) {
+    const scalables: ScalableRaster[] = [];
+    for (const raster of batch) {
+      const doneCount = results.length + PREPARATION_PROGRESS * scalables.length;
+      control.reportProgress({ stage: 'compressing', fraction: doneCount / rasters.length });
+      await control.yieldControl();
+      scalables.push(await prepareRaster(raster));
+    }
+    const share = sumBy(batch, getA4Area) / sumBy(rasters.slice(results.length), getA4Area);
+    const budgetBytes = remainingBytes * share;
+    const floorRatio = budgetBytes / sumSizes(scalables.map(({ floor }) => floor));
+    // The first batch decides for the file, so that no work is done twice on a long one.
+    const useJpeg = { smallPrintDpi: Math.max(...scalables.map((item) => item.smallPrintDpi)) };
+    const isFirst = results.length === 0;
+    const allowsJpeg = isFirst && bytesPerA4 >= MIN_JPEG_BYTES_PER_A4;
+    if (isFirst && !scalables.some(({ isScan }) => isScan)) return useJpeg;
+    if (allowsJpeg && floorRatio >= SHARP_JPEG_FLOOR_RATIO) return useJpeg;
+
+    const chosen = await encodeBatch(scalables, budgetBytes, control);
+    const isBudgetUnused = sumSizes(chosen) < MIN_BUDGET_USE * budgetBytes;
+    if (allowsJpeg && isBudgetUnused && floorRatio >= READABLE_JPEG_FLOOR_RATIO) return useJpeg;
+    results.push(...scalables.map(({ floor }, index) => ({ floor, chosen: chosen[index] })));
+    remainingBytes -= sumSizes(chosen);
+  }
+  return { bytes: await buildWithin(plan, results, maxBytes) };
+}
+
+function sumSizes(encodings: SizedEncoding[]): number {
+  return sumBy(encodings, ({ sizeBytes }) => sizeBytes);
+}
+
+function countPixels(raster: Raster, dpi: number): number {
+  const { width, height } = raster.getSizePx(dpi);
+  return width * height;
+}
+
+function getA4Area({ sizePt }: Raster): number {
+  // An image may be drawn with a zero matrix.
+  return Math.max(1, sizePt.width * sizePt.height) / (A4_SIZE_PT.width * A4_SIZE_PT.height);
+}
+
+/** A PDF built from these measures everything in the file but the rasters' data. */
+function createEmptyEncoding(raster: Raster): RasterEncoding {
+  const size = raster.getSizePx(ANALYSIS_DPI);
+  const layer = { ...size, bytes: new Uint8Array() };
+  return mayBeScan(raster)
+    ? { paper: layer, ink: layer, mask: layer, patches: [] }
+    : { ...size, jpeg: layer.bytes, isGray: false };
+}
+
+function splitIntoBatches(rasters: Raster[]): Raster[][] {
+  const batches: Raster[][] = [];
+  let pixelCount = Infinity;
+  for (const raster of rasters) {
+    pixelCount += countPixels(raster, ANALYSIS_DPI);
+    if (pixelCount > MAX_BATCH_PIXEL_COUNT) {
+      batches.push([]);
+      pixelCount = countPixels(raster, ANALYSIS_DPI);
+    }
+    batches[batches.length - 1].push(raster);
+  }
+  return batches;
+}
+
+/** The best encodings within `budgetBytes`, or else the floors. */
+async function encodeBatch(
+  scalables: ScalableRaster[],
+  budgetBytes: number,
+  control: JobControl,
+): Promise<SizedEncoding[]> {
+  const { output } = await searchSize({
+    limit: { maxKB: Math.max(1, budgetBytes) / 1000 },
+    settings: DETAILS,
+    estimateBytes: (detail) => sumBy(scalables, (scalable) => scalable.estimateBytes(detail)),
+    async encode(detail) {
+      const encodings: SizedEncoding[] = [];
+      for (const scalable of scalables) {
+        await control.yieldControl();
+        encodings.push(detail === 0 ? scalable.floor : await scalable.encode(detail));
+      }
+      return { encodings, sizeBytes: sumSizes(encodings) };
+    },
+  });
+  return output.encodings;
+}
+
+/** A late batch may need more than its share for its floor. Earlier rasters then drop to theirs. */
+async function buildWithin(plan: RasterPlan, results: Result[], maxBytes: number) {
+  const getSpareBytes = ({ chosen, floor }: Result) => chosen.sizeBytes - floor.sizeBytes;
+  for (;;) {
+    const bytes = await plan.buildPdf(results.map(({ chosen }) => chosen.encoding));
+    const reducible = results.filter((result) => getSpareBytes(result) > 0);
+    let excessBytes = bytes.length - maxBytes;
+    if (excessBytes <= 0 || reducible.length === 0) return bytes;
+    for (const result of reducible) {
+      if (excessBytes <= 0) break;
+      excessBytes -= getSpareBytes(result);
+      result.chosen = result.floor;
+    }
+  }
+}

@@ -1,0 +1,110 @@
+import type { Rect } from '@/domain/geometry';
+
+import { createRgbaImage } from '../../rgbaImage';
+import type { WeightedImage } from '../layers/inpaint';
+import { dilatePlane } from '../morphology';
+import { mapPlane, type Plane } from '../plane';
+import { EDGE_COVERAGE, type SeparatedColours } from './colours';
+import { findComponents, visitComponent, type Component } from './components';
+import type { Foreground } from './foreground';
+import type { Glyph } from './glyphs';
+import { locateBlock, locateCell, type SampledPage } from './samplePage';
+
+/** A picture that covers this share of its bounding box is a rectangle with light parts. */
+const MIN_RECTANGLE_SHARE = 0.55;
+/** A row of glyphs is print over a patch if it is this long, or if it runs out of the patch. */
+const MIN_PRINT_ROW_LENGTH = 12;
+/** This close to a stamp, pieces of a security pattern pass for faint writing. */
+const FRINGE_MM = 5;
+const MAX_LINE_WIDTH_MM = 0.3;
+
+/** A part of the page that stays a JPEG, such as a portrait or a stamp. */
+export interface Patch {
+  /** In source pixels. */
+  rect: Rect;
+  /** With holes where the mask paints ink over it. */
+  image: WeightedImage;
+}
+
+/** Joins two planes of blocks: the pictures, and the detail that the mask misses. */
+export function findPatchArea(pictureArea: Plane, missedArea: Plane): Plane {
+  const area = mapPlane(pictureArea, (value, block) => value | missedArea.data[block]);
+  for (const { x, y, width, height, area: blockCount } of findComponents(pictureArea, 1)) {
+    if (blockCount < MIN_RECTANGLE_SHARE * width * height) continue;
+    for (let row = y; row < y + height; row++) {
+      area.data.fill(1, row * area.width + x, row * area.width + x + width);
+    }
+  }
+  return dilatePlane(area, 1);
+}
+
+/** Erases the ink in `patchArea`, apart from print, and the faint lines around it. */
+export function eraseUnderPatches(
+  page: SampledPage,
+  { coverage, nearStrongInk }: Foreground,
+  patchArea: Plane,
+  components: Component[],
+  glyphs: Glyph[],
+): void {
+  const fringe = dilatePlane(patchArea, Math.round((FRINGE_MM * page.cellsPerMm) / 2));
+  const getBlock = (index: number) => locateBlock(page, locateCell(page, index));
+  const isInPatch = (index: number) => patchArea.data[getBlock(index)] > 0;
+  const printRows = new Set(
+    glyphs
+      .filter(
+        ({ component, row }) =>
+          row.length >= MIN_PRINT_ROW_LENGTH || !component.runs.some(isInPatch),
+      )
+      .map(({ row }) => row),
+  );
+  const print = new Set(
+    glyphs.filter(({ row }) => printRows.has(row)).map((glyph) => glyph.component),
+  );
+  for (const component of components) {
+    if (print.has(component) || !component.runs.some((index) => fringe.data[getBlock(index)]))
+      continue;
+    const isFaint = nearStrongInk.data[locateCell(page, component.runs[0])] === 0;
+    const lengthPx = Math.hypot(component.width, component.height);
+    const isFaintLine =
+      isFaint && component.area < lengthPx * MAX_LINE_WIDTH_MM * page.cellsPerMm * page.cellPx;
+    visitComponent(component, (index) => {
+      if (isFaintLine || isInPatch(index)) coverage.data[index] = 0;
+    });
+  }
+}
+
+/** The bounding boxes, in source pixels, of the regions of `patchArea`. */
+export function findPatchRects({ cellPx, pixels }: SampledPage, patchArea: Plane): Rect[] {
+  const blockPx = 2 * cellPx;
+  return findComponents(patchArea, 1).map((region) => {
+    const x = region.x * blockPx;
+    const y = region.y * blockPx;
+    const width = Math.min(region.width * blockPx, pixels.width - x);
+    return { x, y, width, height: Math.min(region.height * blockPx, pixels.height - y) };
+  });
+}
+
+/** Copies `rect` from the source, and makes the paper under it a hole, which costs no bytes. */
+export function cutPatch(
+  rect: Rect,
+  { cellPx, source }: SampledPage,
+  { coverage, cellCoverage }: Foreground,
+  { nearInk, paper }: SeparatedColours,
+): Patch {
+  const image = createRgbaImage(rect);
+  const marginPx = 2 * cellPx;
+  for (let y = 0; y < rect.height; y++) {
+    const start = (rect.y + y) * source.width + rect.x;
+    image.data.set(source.data.subarray(start * 4, (start + rect.width) * 4), y * rect.width * 4);
+    const firstCell = Math.floor((rect.y + y) / cellPx) * nearInk.width;
+    const isInnerRow = y >= marginPx && y < rect.height - marginPx;
+    for (let x = 0; x < rect.width; x++) {
+      const cell = firstCell + Math.floor((rect.x + x) / cellPx);
+      const isInk = nearInk.data[cell] > 0 && coverage.data[start + x] > EDGE_COVERAGE / 2;
+      image.data[(y * rect.width + x) * 4 + 3] = isInk ? 0 : 255;
+      const isInner = isInnerRow && x >= marginPx && x < rect.width - marginPx;
+      if (isInner || cellCoverage.data[cell] > EDGE_COVERAGE) paper.data[cell * 4 + 3] = 0;
+    }
+  }
+  return { rect, image };
+}
