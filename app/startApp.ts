@@ -32,5 +32,7 @@ export async function resumePendingTool({ pickers }: Services): Promise<void> {
   const files = await pickers.getPendingPhotos();
   if (files.length === 0) return;
   const { toolId, ...params } = pendingTool;
+  // The tool returns to the kit screen below it.
+  if (params.kitSlot) navigationRef.navigate('kit', { kitId: params.kitSlot.kitId });
   navigationRef.dispatch(StackActions.push(toolId, { ...params, files }));
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { SizeLimit } from '@/domain/compressGoal';
 import type { PickedFile } from '@/domain/files';
+import type { SlotReference } from '@/domain/kit';
 import type { PhotoRule } from '@/domain/photoRule';
 import type { ToolId } from '@/domain/records';
 
@@ -14,7 +15,7 @@ export interface ToolParams {
   /** For the photo tool: replaces its presets. */
   photoRule?: PhotoRule;
   /** The kit slot that receives the saved result. */
-  kitSlot?: { kitId: string; slotId: string };
+  kitSlot?: SlotReference;
 }
 
 export type TabParamList = {

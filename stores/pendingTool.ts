@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { slotReferenceSchema } from '@/domain/kit';
 import { photoRuleSchema } from '@/domain/photoRule';
 import { toolIdSchema } from '@/domain/records';
 
@@ -10,7 +11,8 @@ const PENDING_TOOL_KEY = 'pendingTool';
 /** The tool that opened the camera. Android may destroy the activity until the photo is taken. */
 const pendingToolSchema = z.object({
   toolId: toolIdSchema,
-  kitSlot: z.object({ kitId: z.string(), slotId: z.string() }).optional(),
+  kitSlot: slotReferenceSchema.optional(),
+  limit: photoRuleSchema.shape.limit.optional(),
   photoRule: photoRuleSchema.optional(),
 });
 

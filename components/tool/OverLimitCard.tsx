@@ -10,7 +10,7 @@ import { TOOLS } from '@/constants/tools';
 import { BYTES_PER_KB, type SizeLimit } from '@/domain/compressGoal';
 import type { ResultFile } from '@/domain/files';
 import { formatLimit } from '@/domain/formatSize';
-import { useAppNavigation, useToolRoute } from '@/hooks/useAppNavigation';
+import { useAppNavigation, useSlotParams } from '@/hooks/useAppNavigation';
 
 interface OverLimitCardProps {
   result: ResultFile;
@@ -28,11 +28,11 @@ export function OverLimitCard({
 }: OverLimitCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { kitSlot } = useToolRoute();
+  const slotParams = useSlotParams();
   const fittingPageCount = Math.floor(
     (result.pageCount * limit.maxKB * BYTES_PER_KB) / result.sizeBytes,
   );
-  const params = { files: [{ uri: original.uri, name: original.name }], limit };
+  const params = { ...slotParams, files: [{ uri: original.uri, name: original.name }], limit };
   return (
     <Card>
       <Column gap="xs">
@@ -53,7 +53,7 @@ export function OverLimitCard({
                   : undefined
               }
               leading={<IconTile name="file-remove-outline" accent={TOOLS.organize.accent} />}
-              onPress={() => navigation.push('organize', { ...params, kitSlot })}
+              onPress={() => navigation.push('organize', params)}
             />
             <ListRow
               hasChevron

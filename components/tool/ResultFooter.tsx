@@ -34,6 +34,17 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
   const { results, savedCount, isSaved, busyAction } = actions;
   if (busyAction === 'save' && results.length > 1) return <SaveProgress actions={actions} />;
   const saveLabel = isOver ? t('result.saveAnyway') : t('result.save', { count: results.length });
+  if (actions.isForSlot) {
+    return (
+      <Button
+        variant={isOver ? 'secondary' : 'primary'}
+        icon="clipboard-check-outline"
+        label={t(isOver ? 'kits.addResultAnyway' : 'kits.addResult')}
+        isBusy={isSaved || busyAction === 'save'}
+        onPress={actions.save}
+      />
+    );
+  }
   return (
     <>
       {isSaved && (

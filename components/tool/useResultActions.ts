@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { promptFileName } from '@/components/files/promptFileName';
@@ -6,12 +6,14 @@ import { confirmDiscard } from '@/components/ui/dialogs';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
 import type { ResultFile } from '@/domain/files';
 import type { FileRecord } from '@/domain/records';
-import { useAppNavigation, useToolRoute } from '@/hooks/useAppNavigation';
+import { useAppNavigation, useSlotParams, useToolRoute } from '@/hooks/useAppNavigation';
 import { useBackStep } from '@/hooks/useBackStep';
+import { useFinishTool } from '@/hooks/useFinishTool';
 import { useJobDirectory } from '@/hooks/useJobDirectory';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useServices } from '@/hooks/useServices';
 import { createSilentContext } from '@/operations/context';
+import { updateSlot } from '@/operations/kits/editKit';
 import { getRecordUri } from '@/operations/locations';
 import { getDownloadsDirectory, saveToDownloads, saveToLibrary } from '@/operations/saveResult';
 import { shareFiles, type ShareTarget } from '@/operations/shareFiles';
@@ -25,6 +27,8 @@ export function useResultActions(jobResults: ResultFile[]) {
   const services = useServices();
   const navigation = useAppNavigation();
   const { toolId } = useToolRoute();
+  const slotParams = useSlotParams();
+  const finishTool = useEffectEvent(useFinishTool());
   const { activeProfile } = useProfiles();
   const jobDirectory = useJobDirectory();
   // Each of these is keyed by result URI. A retry resumes after the last step that succeeded.
@@ -34,6 +38,7 @@ export function useResultActions(jobResults: ResultFile[]) {
   const { busyAction, runExclusively } = useExclusiveAction<'save' | ShareTarget>();
   const [isHandedOver, setIsHandedOver] = useState(false);
   const isSaveCancelled = useRef(false);
+  const [isInSlot, setIsInSlot] = useState(false);
 
   const results = jobResults.map((result) => ({
     ...result,
@@ -43,12 +48,25 @@ export function useResultActions(jobResults: ResultFile[]) {
   const savedCount = results.filter((result) => result.uri in downloadNames).length;
   const isInLibrary = (result: ResultFile) => result.uri in records;
 
-  async function saveResult(result: ResultFile) {
+  // A slot holds one file, so several results are saved as usual.
+  const kitSlot = results.length === 1 ? slotParams.kitSlot : undefined;
+
+  // An effect, so that the tool renders once as saved, and cleans up, before it closes.
+  useEffect(() => {
+    if (isInSlot) finishTool();
+  }, [isInSlot]);
+
+  async function ensureRecord(result: ResultFile) {
     const context = createSilentContext(services, jobDirectory);
     const record =
       records[result.uri] ??
       (await saveToLibrary(result, { profile: activeProfile, sourceTool: toolId }, context));
     setRecords((current) => ({ ...current, [result.uri]: record }));
+    return record;
+  }
+
+  async function saveResult(result: ResultFile) {
+    const record = await ensureRecord(result);
     const uri = getRecordUri(services.files, record);
     const name = await saveToDownloads({ ...record, uri }, downloadsDirectory, services);
     setDownloadNames((current) => ({ ...current, [result.uri]: name }));
@@ -64,7 +82,9 @@ export function useResultActions(jobResults: ResultFile[]) {
         : downloadsDirectory,
     isInLibrary,
     savedCount,
-    isSaved: results.length > 0 && savedCount === results.length,
+    /** Whether `save` fills a kit slot and closes the tool. The kit writes the Downloads copy. */
+    isForSlot: kitSlot !== undefined,
+    isSaved: isInSlot || (results.length > 0 && savedCount === results.length),
     /** Whether leaving would lose the only copy of a result. */
     hasUnsavedWork: !isHandedOver && !results.every(isInLibrary),
     async rename(result: ResultFile) {
@@ -74,6 +94,10 @@ export function useResultActions(jobResults: ResultFile[]) {
     save: () =>
       runExclusively('save', async () => {
         isSaveCancelled.current = false;
+        if (kitSlot) {
+          await updateSlot(kitSlot, { fileId: (await ensureRecord(results[0])).id });
+          return setIsInSlot(true);
+        }
         for (const result of results) {
           if (isSaveCancelled.current) return;
           if (!(result.uri in downloadNames)) await saveResult(result);
@@ -89,7 +113,8 @@ export function useResultActions(jobResults: ResultFile[]) {
       const nextToolId = await chooseTool(results.map(getRecordKind));
       if (!nextToolId) return;
       setIsHandedOver(true);
-      navigation.push(nextToolId, { files: results.map(({ uri, name }) => ({ uri, name })) });
+      const files = results.map(({ uri, name }) => ({ uri, name }));
+      navigation.push(nextToolId, { ...slotParams, files });
     },
   };
 }

@@ -31,7 +31,7 @@ export function useTool<Result>({
 }: ToolOptions = {}) {
   const services = useServices();
   const route = useToolRoute();
-  const { toolId, kitSlot, photoRule } = route;
+  const { toolId, kitSlot, limit, photoRule } = route;
   const { kinds, multiple } = TOOLS[toolId];
   const jobDirectory = useJobDirectory();
   const importJob = useJob<Source[]>(jobDirectory);
@@ -63,7 +63,7 @@ export function useTool<Result>({
     isPicking.current = true;
     const result = await pickFiles(
       { kinds, multiple, ...request },
-      { toolId, kitSlot, photoRule },
+      { toolId, kitSlot, limit, photoRule },
       services,
     );
     isPicking.current = false;

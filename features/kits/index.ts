@@ -1,4 +1,13 @@
 import type { StackScreens, TabScreens } from '@/constants/routes';
 
-export const kitsScreens: StackScreens = {};
-export const kitsTabs: TabScreens = {};
+import { KitScreen } from './screens/KitScreen';
+import { KitsScreen } from './screens/KitsScreen';
+import { NewKitScreen } from './screens/NewKitScreen';
+import { SlotScreen } from './screens/SlotScreen';
+
+export const kitsScreens: StackScreens = {
+  newKit: NewKitScreen,
+  kit: KitScreen,
+  kitSlot: SlotScreen,
+};
+export const kitsTabs: TabScreens = { kits: KitsScreen };

@@ -6,7 +6,7 @@ import { OptionsScreen, ToolFlow } from '@/components/tool/ToolFlow';
 import { useTool } from '@/components/tool/useTool';
 import { getGoalLimit, type SizeLimit } from '@/domain/compressGoal';
 import type { PickedFile, ResultFile } from '@/domain/files';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppNavigation, useSlotParams } from '@/hooks/useAppNavigation';
 
 import { chooseOperation } from '../chooseOperation';
 import { BatchFlow } from '../components/BatchFlow';
@@ -15,11 +15,13 @@ import { DEFAULT_LIMIT, useGoalForm } from '../hooks/useGoalForm';
 
 export function CompressScreen() {
   const navigation = useAppNavigation();
+  const slotParams = useSlotParams();
   const [batchFiles, setBatchFiles] = useState<PickedFile[]>();
   const tool = useTool<{ file: ResultFile; limit?: SizeLimit }>({
     onSeveralFiles(files, picker) {
       // Scanned pages are one document, not a batch.
-      if (picker === 'scanner') navigation.replace('scan', { files, limit: DEFAULT_LIMIT });
+      if (picker === 'scanner')
+        navigation.replace('scan', { files, limit: DEFAULT_LIMIT, ...slotParams });
       else setBatchFiles(files);
     },
   });
