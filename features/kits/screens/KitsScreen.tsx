@@ -53,7 +53,7 @@ export function KitsScreen() {
       <FlatList
         data={kits}
         renderItem={({ item }) => <KitCard kit={item} />}
-        ListEmptyComponent={isLoading ? <SkeletonRows count={3} /> : emptyState}
+        ListEmptyComponent={isLoading ? <SkeletonRows /> : emptyState}
         contentContainerStyle={[styles.list, { paddingBottom: bottomClearance + SPACING.lg }]}
       />
     </Screen>
