@@ -7,11 +7,12 @@ describeEachVariant(() => {
   test('shows each state of a kit', async ({ page, phone, t }) => {
     test.slow();
     const tapRow = (title: string) => tapButton(page, new RegExp(`^${title}`));
+    const tapSlot = (label: string) => tapRow(`${label}.*KB`);
     const photo = t('kits.slotLabels.photo');
     const thumb = t('kits.slotLabels.leftThumb');
     const certificate = t('kits.slotLabels.certificate');
     async function chooseLibraryPhoto(label: string) {
-      await tapRow(label);
+      await tapSlot(label);
       await tapRow(t('kits.slot.choose'));
       await tapRow('photo.jpg');
     }
@@ -35,7 +36,7 @@ describeEachVariant(() => {
     await chooseLibraryPhoto(thumb);
     await chooseLibraryPhoto(certificate);
     await phone.captureScreen('05-problems');
-    await tapRow(t('kits.slotLabels.signature'));
+    await tapSlot(t('kits.slotLabels.signature'));
     await phone.captureScreen('06-slot-sheet');
     await tapRow(t('kits.slot.edit'));
     await phone.captureScreen('07-rule');

@@ -82,10 +82,10 @@ test('a result reaches its slot through "Use in a tool"', async () => {
   await openKit([{ rule: PDF_RULE }]);
   getContext().services.pickers.queueResult([await createPdfFile()]);
   await pressButton('Add Upload');
-  await pressButton(/^Document/);
+  await pressButton(/From Downloads/);
   await pressButton('Run');
-  await pressButton(/^Use in a tool/);
-  await pressButton(/^Compress to KB/);
+  await pressButton(/Use in a tool/);
+  await pressButton(/Compress to KB/);
   await pressButton('Run');
   await pressButton('Add to kit');
   expect(await screen.findByText('Ready to upload')).toBeVisible();
@@ -107,8 +107,8 @@ test('a camera photo reaches its slot, with the limit, after an activity restart
 
 test('an edited rule is checked at once', async () => {
   await openKit([{ record: await savePhoto(getContext(), 'Me.jpg') }]);
-  await pressButton(/^Upload/);
-  await pressButton('Edit the rule');
+  await pressButton(/JPG · Under 20 KB/);
+  await pressButton(/Edit the rule/);
   await userEvent.type(await screen.findByLabelText('DPI'), '200');
   await pressButton('Save');
   expect(await screen.findByText('Wrong DPI · Fix')).toBeVisible();
@@ -117,8 +117,8 @@ test('an edited rule is checked at once', async () => {
 test('Undo returns a removed slot to its position', async () => {
   await openKit([{ rule: PDF_RULE }, {}]);
   const slots = getSlots();
-  await pressButton(/^Upload PDF/);
-  await pressButton('My form doesn’t need this');
+  await pressButton(/PDF · 10–100 KB/);
+  await pressButton(/My form doesn’t need this/);
   await pressButton('Undo');
   await screen.findByText('0 of 2 files ready');
   expect(getSlots()).toEqual(slots);
