@@ -6,6 +6,7 @@ import { JPEG_MIME, PDF_MIME } from '@/domain/files';
 import type { SlotRule } from '@/domain/kit';
 
 import { expect, test, type InputFile, type Phone } from './support';
+import { createTextPdfFile } from './support/inputFiles';
 import { tapButton } from './support/tapButton';
 
 const JOB_TIMEOUT = { timeout: 90_000 };
@@ -96,4 +97,33 @@ test('a photo taken while Android restarts the app still reaches its slot', asyn
   await tapButton(page, 'Save 1 file');
   const [{ bytes }] = await phone.waitForDownloads(1);
   await assertMeetsRule(bytes, IBPS_RULES['photo.jpg']);
+});
+
+test('a PDF that is over its limit reaches the slot after pages are removed', async ({
+  page,
+  phone,
+}) => {
+  await phone.openApp();
+  await startKit(page, /^Another form/);
+  await page.getByRole('textbox').fill('College');
+  await tapButton(page, 'Create');
+  await tapButton(page, 'Add an upload');
+  await page.getByLabel('What is it?').fill('Marks');
+  await page.getByRole('radio', { name: 'PDF' }).click();
+  await page.getByRole('radio', { name: '50 KB' }).click();
+  await tapButton(page, 'Save');
+
+  await tapButton(page, 'Add Marks');
+  await tapButton(page, /^Document/);
+  await phone.answerPicker([await createTextPdfFile('dense.pdf', { pageCount: 6, isDense: true })]);
+  await tapButton(page, 'Run');
+  await tapButton(page, /Remove some pages/, JOB_TIMEOUT);
+  for (let count = 0; count < 3; count++) await tapButton(page, 'Delete page 2');
+  await tapButton(page, 'Run');
+  await tapButton(page, 'Add to kit', JOB_TIMEOUT);
+
+  await tapButton(page, 'Save 1 file');
+  const [{ name, bytes }] = await phone.waitForDownloads(1);
+  expect(name).toBe('marks.pdf');
+  await assertMeetsRule(bytes, { mime: PDF_MIME, limit: { maxKB: 50 }, fileName: 'marks' });
 });

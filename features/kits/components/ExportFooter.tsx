@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
 import type { KitExport } from '@/domain/kitStatus';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useJobDirectory } from '@/hooks/useJobDirectory';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useServices } from '@/hooks/useServices';
@@ -22,8 +23,10 @@ export function ExportFooter({ title, exports }: { title: string; exports: KitEx
   const { activeProfile } = useProfiles();
   const { busyAction, runExclusively } = useExclusiveAction<'save' | 'share'>();
   const [saved, setSaved] = useState<{ contents: string; directory: string[] }>();
+  const navigation = useAppNavigation();
   // The notice must not point at a directory that holds older files.
   const contents = exports.map(({ record, name }) => `${record.id} ${name}`).join();
+  const savedDirectory = saved?.contents === contents ? saved.directory : undefined;
 
   async function saveFiles() {
     const options = { title, profile: activeProfile, date: new Date() };
@@ -39,11 +42,11 @@ export function ExportFooter({ title, exports }: { title: string; exports: KitEx
 
   return (
     <>
-      {saved?.contents === contents && (
+      {savedDirectory && (
         <Notice
           tone="success"
           title={t('kits.saved')}
-          message={['Downloads', ...saved.directory].join(' / ')}
+          message={['Downloads', ...savedDirectory].join(' / ')}
         />
       )}
       <Row gap="sm">
@@ -56,12 +59,16 @@ export function ExportFooter({ title, exports }: { title: string; exports: KitEx
           onPress={() => runExclusively('share', shareFiles)}
         />
         <Column style={styles.save}>
-          <Button
-            icon="tray-arrow-down"
-            label={t('kits.saveFiles', { count: exports.length })}
-            isBusy={busyAction === 'save'}
-            onPress={() => runExclusively('save', saveFiles)}
-          />
+          {savedDirectory ? (
+            <Button label={t('common.done')} onPress={navigation.goBack} />
+          ) : (
+            <Button
+              icon="tray-arrow-down"
+              label={t('kits.saveFiles', { count: exports.length })}
+              isBusy={busyAction === 'save'}
+              onPress={() => runExclusively('save', saveFiles)}
+            />
+          )}
         </Column>
       </Row>
     </>

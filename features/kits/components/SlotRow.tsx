@@ -51,8 +51,6 @@ export function SlotRow({ state, actions }: SlotRowProps) {
   const { label, rule } = state.slot;
   const problems = state.status === 'refused' ? state.problems : [];
   const reasons = problems.map((problem) => t(`kits.problems.${problem}.short`));
-  // One reason fits in the button. Several get a line of their own.
-  const fixLabel = [...(reasons.length === 1 ? reasons : []), t('kits.slot.fix')].join(' · ');
   const icon = rule.mime === JPEG_MIME ? SUBJECT_ICONS[rule.subject] : 'file-document-outline';
 
   const addButton = state.status === 'empty' && (
@@ -74,7 +72,7 @@ export function SlotRow({ state, actions }: SlotRowProps) {
       onPress={() => actions.runAction('fix', state)}
       style={styles.target}
     >
-      <Pill tone="warning" icon="auto-fix" label={fixLabel} />
+      <Pill tone="warning" icon="auto-fix" label={t('kits.slot.fix')} />
     </SpringPressable>
   );
   return (
@@ -93,7 +91,7 @@ export function SlotRow({ state, actions }: SlotRowProps) {
         trailing={addButton || fixButton}
         onPress={() => actions.showActions(state)}
       />
-      {reasons.length > 1 && (
+      {reasons.length > 0 && (
         <Text variant="tag" color="warning" style={styles.reasons}>
           {reasons.join(' · ')}
         </Text>

@@ -4,12 +4,12 @@ import { confirmSignatureLoss } from '@/components/tool/confirmSignatureLoss';
 import { importFiles } from '@/components/tool/importFiles';
 import { showError } from '@/components/ui/showError';
 import { showSnackbar } from '@/components/ui/Snackbar';
-import { isOverLimit } from '@/domain/compressGoal';
 import { getSourcePageSize } from '@/domain/crop';
 import { getErrorCode, throwIfAborted } from '@/domain/errors';
 import { JPEG_MIME, type PickedFile, type ResultFile } from '@/domain/files';
 import type { FormKit, Slot } from '@/domain/kit';
 import type { FileRecord, ToolId } from '@/domain/records';
+import { isInTargetRange } from '@/domain/sizeSearch';
 import { needsCrop } from '@/domain/slotCheck';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useJob } from '@/hooks/useJob';
@@ -55,7 +55,7 @@ export function useSlotFix(kit: FormKit) {
       return { kind: 'needsTool', toolId: 'photo', file: { uri, name } };
     }
     const result = await fitToRule(source, rule, context);
-    if (isOverLimit(result.sizeBytes, rule.limit)) return { kind: 'overLimit', result };
+    if (!isInTargetRange(result.sizeBytes, rule.limit)) return { kind: 'overLimit', result };
 
     throwIfAborted(context.signal);
     const sourceTool = rule.mime === JPEG_MIME ? 'photo' : 'compress';

@@ -70,7 +70,7 @@ function KitChecklist({ kit }: { kit: FormKit }) {
       <Row gap="sm">
         <Button
           fill
-          variant="secondary"
+          variant={slotStates.length > 0 ? 'secondary' : 'primary'}
           icon="plus"
           label={t('kits.addSlot')}
           onPress={() => navigation.navigate('kitSlot', { kitId: kit.id })}
