@@ -11,6 +11,8 @@ export interface Tool {
   kinds: readonly SourceKind[];
   /** Whether the tool takes several files in one job. */
   multiple: boolean;
+  /** The most files that it opens with, for a tool that picks them one at a time. Default 1. */
+  maxRouteFileCount?: number;
 }
 
 const ANY = ['image', 'pdf'] as const;
@@ -26,6 +28,7 @@ export const TOOLS: Record<ToolId, Tool> = {
     accent: ACCENTS.cyan,
     kinds: ANY,
     multiple: false,
+    maxRouteFileCount: 2,
   },
   scan: { icon: 'line-scan', accent: ACCENTS.green, kinds: ANY, multiple: true },
   merge: { icon: 'call-merge', accent: ACCENTS.blue, kinds: ANY, multiple: true },
@@ -56,7 +59,7 @@ export const TOOLS: Record<ToolId, Tool> = {
 export function findToolsForFiles(kinds: SourceKind[]): ToolId[] {
   return (Object.keys(TOOLS) as ToolId[]).filter(
     (id) =>
-      (kinds.length === 1 || TOOLS[id].multiple) &&
+      (TOOLS[id].multiple || kinds.length <= (TOOLS[id].maxRouteFileCount ?? 1)) &&
       kinds.every((kind) => TOOLS[id].kinds.includes(kind)),
   );
 }

@@ -15,6 +15,12 @@ export async function exportScan(
 ): Promise<ResultFile[]> {
   const name = buildDatedStem('Scan');
   return mime === PDF_MIME
-    ? [await assemblePages(pages, { name, limit, imagePageSize: 'fitted' }, context)]
+    ? [
+        await assemblePages(
+          pages,
+          { name, limit, imagePageSize: 'fitted', reducesPhotos: true },
+          context,
+        ),
+      ]
     : convertPagesToJpeg(pages, { name, limit }, context);
 }

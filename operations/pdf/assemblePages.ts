@@ -31,6 +31,8 @@ export interface WriteOptions {
 export interface AssembleOptions extends WriteOptions {
   /** The default is `a4`. */
   imagePageSize?: ImagePageSize;
+  /** Reduces a photo that exceeds A4 at 300 DPI even when there is no `limit`. */
+  reducesPhotos?: boolean;
 }
 
 /** Writes `pages` as one PDF. PDF pages stay as they are; images are decoded one at a time. */
@@ -46,7 +48,7 @@ export async function assemblePages(
   const imageBounds = {
     maxBytes: Math.min(MAX_PAGE_IMAGE_BYTES, MAX_TOTAL_IMAGE_BYTES / imageCount),
     // The device reduces a large photo much faster than the engine's compression would.
-    maxUnchangedSidePx: options.limit ? MAX_PAGE_SIDE_PX : Infinity,
+    maxUnchangedSidePx: options.limit || options.reducesPhotos ? MAX_PAGE_SIDE_PX : Infinity,
   };
   const preparedFraction =
     (imageCount / pages.length) * (options.limit ? ASSEMBLY_PROGRESS : IMAGE_PROGRESS);

@@ -1,7 +1,9 @@
 import { BYTES_PER_KB } from '@/domain/compressGoal';
 import type { ImageSource } from '@/domain/files';
+import { fitInside, type Size } from '@/domain/geometry';
 import { stripJpegMetadata } from '@/domain/jpegEdits';
 import { isPlainJpeg, readJpegHeader } from '@/domain/jpegHeader';
+import { estimateJpegBytes, scalePixelSize } from '@/domain/jpegSettings';
 
 import type { OperationContext } from '../context';
 import { encodeImageToLimit, encodeJpeg, writeJpeg, type JpegFile } from '../image/encodeImage';
@@ -19,6 +21,13 @@ export interface ImageBounds {
   maxBytes: number;
   /** A JPEG with a longer side is re-encoded. */
   maxUnchangedSidePx: number;
+}
+
+/** PAGE_BOUNDS_PX, reduced until a typical photo fits `maxBytes` at its first encode. */
+function getBoundsPx(imageSize: Size, maxBytes: number): Size {
+  const pageSize = fitInside(imageSize, PAGE_BOUNDS_PX);
+  const estimatedBytes = estimateJpegBytes(pageSize, { quality: PAGE_QUALITY, scale: 1 });
+  return scalePixelSize(PAGE_BOUNDS_PX, Math.min(1, Math.sqrt(maxBytes / estimatedBytes)));
 }
 
 /**
@@ -41,10 +50,13 @@ export async function prepareImage(
     }
   }
 
-  return withImage(context.services.images.decode(source, PAGE_BOUNDS_PX), async (image) => {
-    const jpeg = await encodeJpeg(image, { quality: PAGE_QUALITY }, context);
-    if (jpeg.sizeBytes <= maxBytes) return writeJpeg(jpeg, context);
-    const limit = { maxKB: maxBytes / BYTES_PER_KB };
-    return encodeImageToLimit(image, { limit, canScale: true }, context);
-  });
+  return withImage(
+    context.services.images.decode(source, getBoundsPx(source, maxBytes)),
+    async (image) => {
+      const jpeg = await encodeJpeg(image, { quality: PAGE_QUALITY }, context);
+      if (jpeg.sizeBytes <= maxBytes) return writeJpeg(jpeg, context);
+      const limit = { maxKB: maxBytes / BYTES_PER_KB };
+      return encodeImageToLimit(image, { limit, canScale: true }, context);
+    },
+  );
 }

@@ -60,3 +60,12 @@ test('IdCardScreen keeps a side when its retake is abandoned', async () => {
   await pressBack();
   expect(await screen.findAllByRole('button', { name: 'Retake' })).toHaveLength(2);
 });
+
+test('IdCardScreen takes two route files as the front and the back', async () => {
+  const { services } = getContext();
+  const file = await services.createPickedFile(await createPhotoJpeg(CARD_SIZE));
+  await renderApp(services);
+  await openScreen('idCard', { files: [file, file] });
+  await pressButton('Use this crop');
+  expect(await screen.findByText('Crop the back')).toBeOnTheScreen();
+});

@@ -43,10 +43,15 @@ export type CardSides = ReturnType<typeof useCardSides>;
 export function useCardSides() {
   const [sides, setSides] = useState<Partial<Record<SideName, CardSide>>>({});
   const [cropInput, setCropInput] = useState<SideInput>();
+  /** The second file that the tool opened with, until the front is cropped. */
+  const [pendingBack, setPendingBack] = useState<Source>();
   const [isAtLayout, setIsAtLayout] = useState(false);
   const tool = useTool<{ file: CardFile; limit?: SizeLimit }>({
     picksOnOpen: false,
-    onSources: ([source]) => setCropInput({ name: 'front', source, pageIndex: 0, shape: 'wide' }),
+    onSources([source, backSource]) {
+      setCropInput({ name: 'front', source, pageIndex: 0, shape: 'wide' });
+      setPendingBack(backSource);
+    },
   });
 
   /** The previous picture of a retaken side stays until the new one is cropped. */
@@ -58,7 +63,9 @@ export function useCardSides() {
       ])) ?? [];
     if (image?.kind !== 'image') return;
     setSides((current) => ({ ...current, [input.name]: { ...input, crop, image } }));
-    setCropInput(undefined);
+    const { shape } = input;
+    setCropInput(pendingBack && { name: 'back', source: pendingBack, pageIndex: 0, shape });
+    setPendingBack(undefined);
     if (input.name === 'back' && !sides.back) setIsAtLayout(true);
   }
 

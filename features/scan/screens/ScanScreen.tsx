@@ -53,7 +53,9 @@ export function ScanScreen() {
         </BackStep>
       );
     }
-    if (!isAtOptions) return <PagesStep scan={scan} onNext={() => setIsAtOptions(true)} />;
+    // A kit slot has already set the format and the limit.
+    const onNext = tool.route.kitSlot ? runExport : () => setIsAtOptions(true);
+    if (!isAtOptions) return <PagesStep scan={scan} onNext={onNext} />;
     return (
       <BackStep onBack={() => setIsAtOptions(false)}>
         <OptionsScreen
