@@ -1,3 +1,11 @@
 import type { StackScreens } from '@/constants/routes';
 
-export const pdfMarksScreens: StackScreens = {};
+import { PageNumbersScreen } from './screens/PageNumbersScreen';
+import { SignScreen } from './screens/SignScreen';
+import { WatermarkScreen } from './screens/WatermarkScreen';
+
+export const pdfMarksScreens: StackScreens = {
+  sign: SignScreen,
+  watermark: WatermarkScreen,
+  pageNumbers: PageNumbersScreen,
+};

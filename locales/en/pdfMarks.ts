@@ -1,1 +1,51 @@
-export const pdfMarks = {};
+export const pdfMarks = {
+  goToPage: { title: 'Go to a page', label: 'Page number' },
+  numberOutOfRange: 'Type a whole number from {{minimum}} to {{maximum}}.',
+  decrease: '{{label}}: less',
+  increase: '{{label}}: more',
+  sign: {
+    steps: {
+      draw: 'Step 1 of 3 · Draw',
+      place: 'Step 2 of 3 · Place',
+      review: 'Step 3 of 3 · Review',
+    },
+    signature: 'Your signature',
+    hint: 'Tap or drag to move it. Pinch to resize.',
+    adjust: {
+      left: 'Move left',
+      up: 'Move up',
+      down: 'Move down',
+      right: 'Move right',
+      smaller: 'Make smaller',
+      larger: 'Make larger',
+    },
+    changeSource: 'Choose another PDF',
+    placeHere: 'Place here',
+    everyPage: 'Sign every page',
+    onOnePage: 'Now only on page {{number}}',
+    onEveryPage: 'In the same spot on all {{total}} pages',
+    notDigital: 'This adds a picture of your signature, not a digital signature (DSC or eSign).',
+  },
+  watermark: {
+    text: 'Watermark text',
+    defaultText: 'COPY',
+    placeholder: 'In English or Hindi',
+    textEmpty: 'Type the text to put on every page.',
+    scale: 'Size',
+    opacity: 'Opacity',
+    angle: 'Angle',
+  },
+  pageNumbers: {
+    position: 'Position',
+    positions: {
+      topLeft: 'Top left',
+      topCenter: 'Top centre',
+      topRight: 'Top right',
+      bottomLeft: 'Bottom left',
+      bottomCenter: 'Bottom centre',
+      bottomRight: 'Bottom right',
+    },
+    format: 'Format',
+    firstNumber: 'First number',
+  },
+};
