@@ -45,7 +45,7 @@ export function PagePreview(props: PagePreviewProps) {
   const { x: left, y: top, width, height } = frame;
   return (
     <View style={[styles.card, hasSidePager && styles.row]}>
-      <View style={styles.area} onLayout={(event) => setAreaSize(event.nativeEvent.layout)}>
+      <View testID="preview-area" style={styles.area} onLayout={(event) => setAreaSize(event.nativeEvent.layout)}>
         {width > 0 && (
           <>
             <View testID="page-preview" style={[styles.page, { left, top, width, height }]}>
