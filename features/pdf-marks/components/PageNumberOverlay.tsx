@@ -48,7 +48,9 @@ export function PageNumberOverlay({ text, position, viewport }: PageNumberOverla
         style={[
           styles.callout,
           { alignItems },
-          isTop ? { top: calloutOffset } : { bottom: calloutOffset, flexDirection: 'column-reverse' },
+          isTop
+            ? { top: calloutOffset }
+            : { bottom: calloutOffset, flexDirection: 'column-reverse' },
         ]}
       >
         <View style={styles.pointer} />

@@ -16,6 +16,8 @@ import { Pager } from './Pager';
 const PREVIEW_SIDE_PX = 1400;
 /** Leaves room for the resize handle of a signature in the page's corner. */
 const PAGE_MARGIN = 14;
+/** Below this height to width ratio, a portrait page is larger with the pager beside it. */
+const SIDE_PAGER_MAX_RATIO = 1.25;
 /** A page is white in both themes. */
 const PAPER_COLORS = THEMES.light.colors;
 
@@ -23,16 +25,14 @@ interface PagePreviewProps {
   pdf: PdfSource;
   pageIndex: number;
   onPageChange(pageIndex: number): void;
-  /** For a wide and low preview: the pager is beside the page instead of below it. */
-  hasSidePager?: boolean;
   /** Absolutely positioned views over the page. */
   renderOverlay(viewport: PageViewport): ReactNode;
 }
 
 /** One page, as large as fits in the free height of the parent. */
-export function PagePreview(props: PagePreviewProps) {
-  const { pdf, pageIndex, onPageChange, hasSidePager, renderOverlay } = props;
+export function PagePreview({ pdf, pageIndex, onPageChange, renderOverlay }: PagePreviewProps) {
   const styles = useStyles();
+  const [hasSidePager, setHasSidePager] = useState(false);
   const [areaSize, setAreaSize] = useState<Size>({ width: 0, height: 0 });
   const pageCount = pdf.pageSizes.length;
   const pageSize = pdf.pageSizes[pageIndex];
@@ -44,8 +44,17 @@ export function PagePreview(props: PagePreviewProps) {
   });
   const { x: left, y: top, width, height } = frame;
   return (
-    <View style={[styles.card, hasSidePager && styles.row]}>
-      <View testID="preview-area" style={styles.area} onLayout={(event) => setAreaSize(event.nativeEvent.layout)}>
+    <View
+      style={[styles.card, hasSidePager && styles.row]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setHasSidePager(layout.height < SIDE_PAGER_MAX_RATIO * layout.width)
+      }
+    >
+      <View
+        testID="preview-area"
+        style={styles.area}
+        onLayout={(event) => setAreaSize(event.nativeEvent.layout)}
+      >
         {width > 0 && (
           <>
             <View testID="page-preview" style={[styles.page, { left, top, width, height }]}>

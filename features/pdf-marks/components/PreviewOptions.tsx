@@ -29,7 +29,6 @@ export function PreviewOptions(props: PreviewOptionsProps) {
     <OptionsScreen isScrollable={false} onRun={onRun}>
       <View style={styles.preview}>
         <PagePreview
-          hasSidePager
           pdf={pdf}
           pageIndex={pageIndex}
           onPageChange={setPageIndex}

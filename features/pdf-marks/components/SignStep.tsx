@@ -8,8 +8,6 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 
-
-
 interface SignStepProps {
   name: 'draw' | 'place' | 'review';
   /** The footer's button. */

@@ -21,7 +21,7 @@ import { StampImage } from './StampImage';
 
 const OUTLINE_WIDTH = 2;
 const HANDLE_SIZE = 24;
-const DRAG_THRESHOLD = 3;
+const DRAG_THRESHOLD = 6;
 /** The box is over a page, which is white in both themes. */
 const PAPER_COLORS = THEMES.light.colors;
 

@@ -68,16 +68,6 @@ export function PageNumbersScreen() {
         }
       >
         <Card>
-          <PositionPicker value={position} onChange={setPosition} />
-          <Column gap="xs">
-            <Text variant="row">{t('pdfMarks.pageNumbers.format')}</Text>
-            <ChipGroup
-              label={t('pdfMarks.pageNumbers.format')}
-              choices={formatChoices}
-              value={format}
-              onChange={setFormat}
-            />
-          </Column>
           <TextField
             selectTextOnFocus
             label={t('pdfMarks.pageNumbers.firstNumber')}
@@ -89,6 +79,16 @@ export function PageNumbersScreen() {
               setError(undefined);
             }}
           />
+          <PositionPicker value={position} onChange={setPosition} />
+          <Column gap="xs">
+            <Text variant="row">{t('pdfMarks.pageNumbers.format')}</Text>
+            <ChipGroup
+              label={t('pdfMarks.pageNumbers.format')}
+              choices={formatChoices}
+              value={format}
+              onChange={setFormat}
+            />
+          </Column>
         </Card>
       </PreviewOptions>
     );
