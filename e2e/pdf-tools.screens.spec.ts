@@ -76,14 +76,14 @@ describeEachVariant(() => {
     await phone.pressBack();
 
     await openTool('organize', marksheet);
-    await captureWithThumbnails('12-organize', 2);
+    await captureWithThumbnails('12-organize', 3);
     await tapButton(page, new RegExp(t('pdfTools.limit.title')));
     await page.getByRole('switch').click();
     await phone.captureScreen('13-limit');
     await tapButton(page, t('common.done'));
     await tapRadio(t('pdfTools.organize.modes.extract'));
     await page.getByRole('checkbox').first().click();
-    await captureWithThumbnails('14-extract', 2);
+    await captureWithThumbnails('14-extract', 3);
     await tapRadio(t('pdfTools.organize.modes.arrange'));
     const pageCount = await page.getByTestId(/^drag-handle/).count();
     for (let count = 0; count < pageCount; count++) {
@@ -97,7 +97,7 @@ describeEachVariant(() => {
     await discardStep();
 
     await openTool('pdfToJpg', marksheet);
-    await captureWithThumbnails('17-pdf-to-jpg', 2);
+    await captureWithThumbnails('17-pdf-to-jpg', 3);
     await phone.pressBack();
 
     await openTool('lock', notice);

@@ -10,7 +10,7 @@ import { TOOLS } from '@/constants/tools';
 import { BYTES_PER_KB, type SizeLimit } from '@/domain/compressGoal';
 import type { ResultFile } from '@/domain/files';
 import { formatLimit } from '@/domain/formatSize';
-import { useAppNavigation, useSlotParams } from '@/hooks/useAppNavigation';
+import { useAppNavigation, useSlotParams, useToolRoute } from '@/hooks/useAppNavigation';
 
 interface OverLimitCardProps {
   result: ResultFile;
@@ -28,11 +28,19 @@ export function OverLimitCard({
 }: OverLimitCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { toolId } = useToolRoute();
   const slotParams = useSlotParams();
   const fittingPageCount = Math.floor(
     (result.pageCount * limit.maxKB * BYTES_PER_KB) / result.sizeBytes,
   );
   const params = { ...slotParams, files: [{ uri: original.uri, name: original.name }], limit };
+
+  function removePages() {
+    // Organize's own options still hold the uncompressed pages and the edits so far.
+    if (toolId === 'organize') onChangeLimit();
+    else navigation.push('organize', params);
+  }
+
   return (
     <Card>
       <Column gap="xs">
@@ -53,7 +61,7 @@ export function OverLimitCard({
                   : undefined
               }
               leading={<IconTile name="file-remove-outline" accent={TOOLS.organize.accent} />}
-              onPress={() => navigation.push('organize', params)}
+              onPress={removePages}
             />
             <ListRow
               hasChevron
