@@ -70,6 +70,8 @@ test('the IBPS kit is filled without typing, and each exported file meets its ru
   await tapButton(page, 'Next');
   await tapButton(page, 'Add to kit', JOB_TIMEOUT);
 
+  await expect(page.getByText('Ready to upload').last()).toBeVisible();
+  await phone.captureScreen('complete');
   await tapButton(page, 'Save 5 files');
   const downloads = await phone.waitForDownloads(5);
   expect(downloads.map(({ name }) => name).sort()).toEqual(Object.keys(IBPS_RULES));

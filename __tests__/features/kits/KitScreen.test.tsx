@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { resumePendingTool } from '@/app/startApp';
 import { JPEG_MIME, PDF_MIME, type ResultFile } from '@/domain/files';
@@ -10,6 +10,7 @@ import { saveToLibrary } from '@/operations/saveResult';
 import { formKits } from '@/stores/formKits';
 import { savePendingTool } from '@/stores/pendingTool';
 import { INITIAL_PROFILE } from '@/stores/profiles';
+import { scanDrafts } from '@/stores/scanDrafts';
 
 import { createPhotoJpeg } from '../../support/imageFixtures';
 import { createKitWithSlots, SMALL_PHOTO_RULE } from '../../support/kitFixtures';
@@ -103,6 +104,18 @@ test('a camera photo reaches its slot, with the limit, after an activity restart
   await pressButton('Next');
   await pressButton('Add to kit');
   expect(await screen.findByText('Ready to upload')).toBeVisible();
+});
+
+test('a scan that fills a slot leaves no draft', async () => {
+  const { services } = getContext();
+  await openKit([{ rule: PDF_RULE }]);
+  services.pickers.queueResult([await services.createPickedFile(await createPhotoJpeg())]);
+  await pressButton('Add Upload');
+  await pressButton(/Scanner/);
+  await pressButton('Next');
+  await pressButton('Add to kit');
+  await screen.findByText('Ready to upload');
+  await waitFor(async () => expect(await scanDrafts.listIds()).toEqual([]));
 });
 
 test('an edited rule is checked at once', async () => {

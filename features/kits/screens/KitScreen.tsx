@@ -41,6 +41,12 @@ function KitChecklist({ kit }: { kit: FormKit }) {
       <ProgressScreen header={header} progress={fixJob.state.progress} onCancel={fixJob.reset} />
     );
   }
+  const hasSlots = slotStates.length > 0;
+  const addSlotProps = {
+    icon: 'plus',
+    label: t('kits.addSlot'),
+    onPress: () => navigation.navigate('kitSlot', { kitId: kit.id }),
+  } as const;
   const optionsButton = (
     <IconButton
       icon="dots-vertical"
@@ -55,12 +61,14 @@ function KitChecklist({ kit }: { kit: FormKit }) {
       footer={exports.length > 0 && <ExportFooter title={kit.title} exports={exports} />}
     >
       <SummaryCard status={status} template={template} />
-      {slotStates.length > 0 && (
+      {hasSlots ? (
         <Card isList>
           {slotStates.map((state) => (
             <SlotRow key={state.slot.id} state={state} actions={slotActions} />
           ))}
         </Card>
+      ) : (
+        <Button {...addSlotProps} />
       )}
       {attachments.length > 0 && (
         <AttachmentsCard records={attachments} onDetach={kitActions.detach} />
@@ -68,13 +76,7 @@ function KitChecklist({ kit }: { kit: FormKit }) {
       {template && <RulesCard template={template} />}
       <NoteCard note={kit.note} onEdit={kitActions.editNote} />
       <Row gap="sm">
-        <Button
-          fill
-          variant={slotStates.length > 0 ? 'secondary' : 'primary'}
-          icon="plus"
-          label={t('kits.addSlot')}
-          onPress={() => navigation.navigate('kitSlot', { kitId: kit.id })}
-        />
+        {hasSlots && <Button fill variant="secondary" {...addSlotProps} />}
         <Button
           fill
           variant="secondary"
