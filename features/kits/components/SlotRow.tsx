@@ -11,7 +11,10 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { JPEG_MIME } from '@/domain/files';
 import { formatSize } from '@/domain/formatSize';
 import type { SlotState } from '@/domain/kitStatus';
+import { isInkSubject } from '@/domain/photoRule';
+import { useServices } from '@/hooks/useServices';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { getThumbnailUri } from '@/operations/locations';
 
 import { describeSlotRule } from '../describeKit';
 import type { SlotActions } from '../hooks/useSlotActions';
@@ -45,13 +48,28 @@ function StatusMark({ state }: { state: SlotState }) {
   }
 }
 
+function SlotThumbnail({ state: { slot, record } }: { state: SlotState }) {
+  const styles = useStyles();
+  const { files } = useServices();
+  const subject = slot.rule.mime === JPEG_MIME ? slot.rule.subject : undefined;
+  if (!record) {
+    const icon = subject ? SUBJECT_ICONS[subject] : 'file-document-outline';
+    return <Thumbnail icon={icon} style={styles.placeholder} />;
+  }
+  // A square crop would cut the ends off a signature.
+  return subject && isInkSubject(subject) && record.mime === JPEG_MIME ? (
+    <Thumbnail uri={getThumbnailUri(files, record)} contentFit="contain" style={styles.paper} />
+  ) : (
+    <RecordThumbnail record={record} />
+  );
+}
+
 export function SlotRow({ state, actions }: SlotRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { label, rule } = state.slot;
   const problems = state.status === 'refused' ? state.problems : [];
   const reasons = problems.map((problem) => t(`kits.problems.${problem}.short`));
-  const icon = rule.mime === JPEG_MIME ? SUBJECT_ICONS[rule.subject] : 'file-document-outline';
 
   const addButton = state.status === 'empty' && (
     <SpringPressable
@@ -80,13 +98,7 @@ export function SlotRow({ state, actions }: SlotRowProps) {
       <ListRow
         title={label}
         subtitle={describeSlotRule(t, rule)}
-        leading={
-          state.record ? (
-            <RecordThumbnail record={state.record} />
-          ) : (
-            <Thumbnail icon={icon} style={styles.placeholder} />
-          )
-        }
+        leading={<SlotThumbnail state={state} />}
         accessory={<StatusMark state={state} />}
         trailing={addButton || fixButton}
         onPress={() => actions.showActions(state)}
@@ -114,5 +126,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.secondaryText,
     backgroundColor: colors.card,
   },
+  paper: { backgroundColor: colors.white },
   reasons: { marginLeft: TEXT_INDENT, marginTop: -SPACING.sm, marginBottom: SPACING.sm },
 }));
