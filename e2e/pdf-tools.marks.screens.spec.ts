@@ -5,6 +5,7 @@ import { drawStrokes } from './support/photoSteps';
 import { tapButton } from './support/tapButton';
 
 const LONG_NAME = 'Class 10 marksheet कक्षा दस का अंक पत्र final scanned copy.pdf';
+const KEYBOARD_HEIGHT = 260;
 
 describeEachVariant(() => {
   test('shows each state of Sign, Watermark and Page numbers', async ({ page, phone, t }) => {
@@ -28,6 +29,11 @@ describeEachVariant(() => {
     await page.getByLabel(t('pdfMarks.watermark.text')).fill('');
     await tapRun();
     await capturePreview('03-watermark-empty');
+    const viewport = page.viewportSize()!;
+    await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+    await page.getByRole('alert').scrollIntoViewIfNeeded();
+    await phone.captureScreen('marks-03-watermark-keyboard');
+    await page.setViewportSize(viewport);
     await phone.pressBack();
 
     await openPdfTool(app, 'pageNumbers', [await createTextPdfFile(LONG_NAME, { pageCount: 120 })]);

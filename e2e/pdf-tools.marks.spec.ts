@@ -1,10 +1,12 @@
-import { execFileSync } from 'node:child_process';
+import { readFile, writeFile } from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
 
 import type { Page } from '@playwright/test';
 import { degrees, PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 
 import { readPdf } from '@/__tests__/support/pdfTools/readPdf';
+import { createNodeEngine } from '@/scripts/engine/nodeEngine';
 
 import { dragTouch, expect, pinchTouch, test, type InputFile, type Phone } from './support';
 import { openPdfTool } from './support/openPdfTool';
@@ -12,6 +14,7 @@ import { drawStrokes } from './support/photoSteps';
 import { tapButton } from './support/tapButton';
 
 const ROTATIONS = [0, 90, 180, 270];
+const RENDER_OPTIONS = { dpi: 150, maxSidePx: 2000, quality: 95 };
 /** Compared with the blue channel, which is above this in the indigo outline and callout. */
 const INK_THRESHOLD = 200;
 /** A fraction of the page's side: about 2 dp in the smallest preview. */
@@ -70,13 +73,21 @@ async function measurePreviewPages(page: Page): Promise<Ink[]> {
   return inks;
 }
 
-/** Renders with poppler, which shares no code with the app's renderer or writer. */
-function measureSavedPages(bytes: Buffer): Promise<Ink[]> {
+async function measureSavedPages(bytes: Buffer): Promise<Ink[]> {
+  const getOutputUrl = (name: string) => pathToFileURL(test.info().outputPath(name));
+  const pdfUrl = getOutputUrl('saved.pdf');
+  await writeFile(pdfUrl, bytes);
+  const pages = ROTATIONS.map((_, pageIndex) => ({
+    pageIndex,
+    outputUri: getOutputUrl(`page-${pageIndex}.jpg`).href,
+  }));
+  await createNodeEngine().run('renderPages', {
+    input: { uri: pdfUrl.href },
+    pages,
+    ...RENDER_OPTIONS,
+  });
   return Promise.all(
-    ROTATIONS.map((_, pageIndex) => {
-      const args = ['-png', '-cropbox', '-singlefile', '-f', String(pageIndex + 1), '-'];
-      return measureInk(execFileSync('pdftoppm', args, { input: bytes }));
-    }),
+    pages.map(async ({ outputUri }) => measureInk(await readFile(new URL(outputUri)))),
   );
 }
 

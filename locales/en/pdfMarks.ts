@@ -24,6 +24,8 @@ export const pdfMarks = {
     everyPage: 'Sign every page',
     onOnePage: 'Now only on page {{number}}',
     onEveryPage: 'In the same spot on all {{total}} pages',
+    signedOnePage: 'Your signature is on page {{number}}.',
+    signedEveryPage: 'Your signature is on every page.',
     notDigital: 'This adds a picture of your signature, not a digital signature (DSC or eSign).',
   },
   watermark: {

@@ -26,7 +26,9 @@ export const pdfMarks: typeof en.pdfMarks = {
     everyPage: 'हर पेज पर लगाएँ',
     onOnePage: 'अभी सिर्फ़ पेज {{number}} पर',
     onEveryPage: 'सभी {{total}} पेज पर, इसी जगह',
-    notDigital: 'यह हस्ताक्षर की तस्वीर है, डिजिटल हस्ताक्षर (DSC या eSign) नहीं।',
+    signedOnePage: 'पेज {{number}} पर आपके हस्ताक्षर लग गए।',
+    signedEveryPage: 'हर पेज पर आपके हस्ताक्षर लग गए।',
+    notDigital: 'यह सिर्फ़ तस्वीर है, डिजिटल हस्ताक्षर (DSC, eSign) नहीं।',
   },
   watermark: {
     text: 'वॉटरमार्क का टेक्स्ट',

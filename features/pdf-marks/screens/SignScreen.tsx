@@ -42,6 +42,12 @@ export function SignScreen() {
     void tool.confirmAndRun((context) => signPdf(pdf, { imageUri, placements }, context));
   }
 
+  function describeResult({ isOnEveryPage, pageIndex }: SignaturePlacement) {
+    return isOnEveryPage
+      ? t('pdfMarks.sign.signedEveryPage')
+      : t('pdfMarks.sign.signedOnePage', { number: pageIndex + 1 });
+  }
+
   function renderStep() {
     if (!placement) {
       return (
@@ -85,7 +91,11 @@ export function SignScreen() {
     );
   }
   return (
-    <PdfToolFlow tool={tool} hasEdits={hasStrokes && !placement}>
+    <PdfToolFlow
+      tool={tool}
+      hasEdits={hasStrokes && !placement}
+      successMessage={placement && describeResult(placement)}
+    >
       {renderStep()}
     </PdfToolFlow>
   );
