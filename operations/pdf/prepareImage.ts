@@ -17,17 +17,23 @@ export const PAGE_QUALITY = 88;
 /** The most that one page's image may take, and so the most that is read into memory. */
 export const MAX_PAGE_IMAGE_BYTES = 10 * 1024 * 1024;
 
+/** The allowance for a grainy photo, which takes more bytes than the typical one. */
+const GRAIN_FACTOR = 1.4;
+
 export interface ImageBounds {
   maxBytes: number;
   /** A JPEG with a longer side is re-encoded. */
   maxUnchangedSidePx: number;
 }
 
-/** PAGE_BOUNDS_PX, reduced until a typical photo fits `maxBytes` at its first encode. */
+/** PAGE_BOUNDS_PX, reduced until most photos fit `maxBytes` at their first encode. */
 function getBoundsPx(imageSize: Size, maxBytes: number): Size {
   const pageSize = fitInside(imageSize, PAGE_BOUNDS_PX);
   const estimatedBytes = estimateJpegBytes(pageSize, { quality: PAGE_QUALITY, scale: 1 });
-  return scalePixelSize(PAGE_BOUNDS_PX, Math.min(1, Math.sqrt(maxBytes / estimatedBytes)));
+  return scalePixelSize(
+    PAGE_BOUNDS_PX,
+    Math.min(1, Math.sqrt(maxBytes / (estimatedBytes * GRAIN_FACTOR))),
+  );
 }
 
 /**
