@@ -16,6 +16,44 @@ const LAYERS = [
 const NON_APP_DIRECTORIES = ['dev', 'scripts', 'bench', 'e2e', '__tests__', 'plugins'];
 const APP_DIRECTORIES = LAYERS.flat();
 
+// The preview or Jest provides these, so only a phone would show that Hermes does not.
+const GLOBALS_MISSING_IN_HERMES = [
+  'addEventListener',
+  'Buffer',
+  'CompressionStream',
+  'createImageBitmap',
+  'crypto',
+  'DecompressionStream',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'matchMedia',
+  'MessageChannel',
+  'navigator',
+  'OffscreenCanvas',
+  'process',
+  'WebAssembly',
+  'window',
+  'Worker',
+];
+// The engine page runs from Chrome 97. `lib` in tsconfig.json excludes the built-ins after ES2023.
+const GLOBALS_MISSING_IN_OLD_WEBVIEWS = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'process',
+  'structuredClone',
+];
+const UNSUPPORTED_PROPERTIES = [
+  ...['toReversed', 'toSorted', 'toSpliced', 'with'].map((property) => ({ property })),
+  ...['any', 'timeout'].map((property) => ({ object: 'AbortSignal', property })),
+  ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((entry) => ({ ...entry, message: 'Hermes or Chrome 97 does not provide it.' }));
+
 const listFeatures = () => {
   const { existsSync, readdirSync } = require('node:fs');
   return existsSync('features') ? readdirSync('features') : [];
@@ -65,14 +103,25 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
       'no-restricted-syntax': [
         'error',
         {
           selector: "MemberExpression[object.name='Platform'][property.name='OS']",
           message: 'App code targets Android only. Pass a stand-in through DeviceServices.',
         },
+        {
+          selector:
+            "JSXOpeningElement:has(> JSXAttribute[name.name='role'] Literal[value='alert']):not(:has(> JSXAttribute[name.name='aria-live']))",
+          message: 'Android announces role="alert" only together with aria-live.',
+        },
       ],
     },
+  },
+  {
+    files: ['engine/**'],
+    rules: { 'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_OLD_WEBVIEWS] },
   },
   {
     files: ['engine/**', 'domain/**'],

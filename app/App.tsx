@@ -3,6 +3,7 @@ import '@/locales';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { ServicesContext } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { DeviceServices } from '@/services';
 import { createEngineClient } from '@/services/engineClient';
+import { useSettingsStore } from '@/stores/settings';
 
 import { AppContent } from './AppContent';
 import { AppFailure, CrashBoundary } from './CrashBoundary';
@@ -28,6 +30,10 @@ export function App({ services: deviceServices }: { services: DeviceServices }) 
     engine: createEngineClient(deviceServices.files),
   }));
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
+
+  // Android draws the navigation buttons over a sheet, and the text selection menu, in its own scheme.
+  const theme = useSettingsStore((state) => state.settings.theme);
+  useEffect(() => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme), [theme]);
 
   useEffect(() => {
     if (startup.status !== 'loading') {

@@ -4,10 +4,13 @@ import { join } from 'node:path';
 
 import { checkBundle } from './androidChecks/checkBundle';
 import { checkManifests } from './androidChecks/checkManifests';
+import { checkWorklets } from './androidChecks/checkWorklets';
 
 async function checkAndroid() {
   const temporaryDirectory = mkdtempSync(join(tmpdir(), 'form-naap-android-'));
   try {
+    checkWorklets();
+    console.log('Worklets: each calls only worklets, and captures only initialized values.');
     await checkManifests(join(temporaryDirectory, 'project'));
     console.log(
       'Manifests: permissions, intent filters, queries and backup rules are as expected.',

@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
   return (
     <Column gap="lg" style={styles.container}>
       <IconTile name={icon} size={80} tone={tone} />
-      <Column gap="xs" role={tone === 'error' ? 'alert' : undefined}>
+      <Column gap="xs" role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
         <Text variant="title" centered>
           {title}
         </Text>

@@ -5,7 +5,7 @@ import type { ColorName } from '@/constants/theme';
 import { getFontStyle, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import { getFontStyle } from '@/constants/typography';
@@ -8,7 +8,20 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+/** By then a new sheet's window has the input focus, without which Android opens no keyboard. */
+const KEYBOARD_RETRY_DELAY_MS = 400;
+/** One line of error text and its gap. */
+const ERROR_HEIGHT = 24;
+
+type Input = ComponentRef<typeof TextInput>;
+
+/** `focus` alone does nothing while `input` has the focus, which outlasts the keyboard on Android. */
+function refocusInput(input: Input | null): void {
+  input?.blur();
+  input?.focus();
+}
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -30,11 +43,18 @@ export function TextField(props: TextFieldProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getFontStyle('input', props.value || props.placeholder || '');
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const inputRef = useRef<Input>(null);
   // Focus scrolls the field into view, so that an error below the fold is seen.
   useEffect(() => {
-    if (error) inputRef.current?.focus();
+    if (error) refocusInput(inputRef.current);
   }, [error]);
+  useEffect(() => {
+    if (!props.autoFocus) return undefined;
+    const timer = setTimeout(() => {
+      if (inputRef.current?.isFocused() && !Keyboard.isVisible()) refocusInput(inputRef.current);
+    }, KEYBOARD_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [props.autoFocus]);
   return (
     <Column gap="xs">
       {!isLabelHidden && <Text variant="row">{label}</Text>}
@@ -45,6 +65,7 @@ export function TextField(props: TextFieldProps) {
             ref={inputRef}
             aria-label={label}
             autoCorrect={false}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.secondaryText}
             cursorColor={colors.primary}
             {...inputProps}
@@ -56,14 +77,14 @@ export function TextField(props: TextFieldProps) {
               setIsFocused(false);
               props.onBlur?.(event);
             }}
-            style={[styles.input, { fontFamily, fontSize }, style]}
+            style={[styles.input, { fontFamily, fontSize }, !!error && styles.overError, style]}
           />
           {trailing}
         </View>
         {sibling}
       </Row>
       {error && (
-        <Text variant="caption" color="error" role="alert">
+        <Text variant="caption" color="error" role="alert" aria-live="polite">
           {error}
         </Text>
       )}
@@ -117,5 +138,11 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     color: colors.text,
+  },
+  // Android scrolls only as far as the input's own bounds, so they extend over the error.
+  overError: {
+    minHeight: MIN_TOUCH_SIZE + ERROR_HEIGHT,
+    paddingBottom: SPACING.sm + ERROR_HEIGHT,
+    marginBottom: -ERROR_HEIGHT,
   },
 }));

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import { openScreen, pressBack, pressButton, renderApp } from '@/__tests__/support/renderApp';
 import { setUpTestContext } from '@/__tests__/support/setUpTestContext';
@@ -71,4 +72,11 @@ test('OfficialSourcesScreen shows the cause when no app opens a link', async () 
   await pressButton(/Official sources/);
   await userEvent.press(await screen.findByRole('link', { name: /ibps\.in/ }));
   expect(await screen.findByText('No app can open this link')).toBeOnTheScreen();
+});
+
+test('SettingsScreen applies the theme to what Android draws', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await openSettings();
+  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });

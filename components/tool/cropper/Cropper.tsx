@@ -75,7 +75,7 @@ export function Cropper(props: CropperProps) {
         <ActivityIndicator size="large" color={THEMES.light.colors.white} />
       )}
       {preview.status === 'failed' && (
-        <Text color="white" centered role="alert">
+        <Text color="white" centered role="alert" aria-live="polite">
           {t('cropper.previewFailed')}
         </Text>
       )}

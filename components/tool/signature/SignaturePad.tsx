@@ -5,7 +5,14 @@ import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { INK_COLORS, PEN_WIDTHS_DP, type Ink, type Pen, type Signature } from '@/domain/signature';
+import {
+  INK_COLORS,
+  PEN_WIDTHS_DP,
+  type Ink,
+  type Pen,
+  type Signature,
+  type Stroke,
+} from '@/domain/signature';
 
 import { SignatureCanvas } from './SignatureCanvas';
 
@@ -16,7 +23,8 @@ const LABEL_STYLE = { minWidth: 44 };
 interface SignaturePadProps {
   /** Start from EMPTY_SIGNATURE. Once it has strokes, `renderSignature` turns it into an image. */
   value: Signature;
-  onChange(value: Signature): void;
+  /** Takes an updater: on a slow phone, two strokes can end before the next render. */
+  onChange(update: (current: Signature) => Signature): void;
 }
 
 /**
@@ -26,13 +34,13 @@ interface SignaturePadProps {
 export function SignaturePad({ value, onChange }: SignaturePadProps) {
   const { t } = useTranslation();
   const { strokes } = value;
-  const update = (changes: Partial<Signature>) => onChange({ ...value, ...changes });
+  const update = (changes: Partial<Signature>) =>
+    onChange((current) => ({ ...current, ...changes }));
+  const appendStroke = (stroke: Stroke) =>
+    onChange((current) => ({ ...current, strokes: [...current.strokes, stroke] }));
   return (
     <Column fill gap="md">
-      <SignatureCanvas
-        signature={value}
-        onStroke={(stroke) => update({ strokes: [...strokes, stroke] })}
-      />
+      <SignatureCanvas signature={value} onStroke={appendStroke} />
       <Row gap="sm">
         <Button
           fill

@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { showErrorSnackbar } from '@/components/ui/Snackbar';
+import { MAX_FONT_SCALE } from '@/components/ui/Text';
 import { getFontStyle } from '@/constants/typography';
 import type { Source } from '@/domain/files';
 import { useBackStep } from '@/hooks/useBackStep';
@@ -92,6 +93,7 @@ export function TextResult({ recognizedText, source, onChangeSource, onBack }: T
         <TextInput
           aria-label={t('copyText.text')}
           multiline
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           autoCorrect={false}
           textAlignVertical="top"
           value={text}

@@ -17,7 +17,7 @@ import { RulePills } from './RulePills';
 interface DrawStepProps {
   rule: PhotoRule;
   signature: Signature;
-  onChange(signature: Signature): void;
+  onChange(update: (current: Signature) => Signature): void;
   onDone(): void;
   onBack(): void;
 }

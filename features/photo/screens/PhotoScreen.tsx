@@ -75,7 +75,7 @@ export function PhotoScreen() {
         <DrawStep
           rule={rule}
           signature={signature}
-          onChange={setSignature}
+          onChange={(update) => setSignature((current) => current && update(current))}
           onDone={() => tool.run((context) => makeDrawnSignature(signature, rule, context))}
           onBack={() => setSignature(undefined)}
         />
