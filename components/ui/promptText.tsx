@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
+import { confirmDiscard } from './dialogs';
 import { Row } from './Layout';
 import { Sheet } from './Sheet';
 import { showSheet, type CloseSheet } from './showSheet';
@@ -45,11 +46,16 @@ function TextPromptSheet({ prompt, close }: { prompt: TextPrompt; close: CloseSh
     else close(text);
   }
 
+  /** Back, a drag or a tap outside can be accidental, unlike Cancel. */
+  async function dismissSheet() {
+    if (isPassword || text === initialText || (await confirmDiscard())) close();
+  }
+
   return (
     <Sheet
       title={title}
       subtitle={subtitle}
-      onDismiss={close}
+      onDismiss={dismissSheet}
       footer={
         <Row gap="sm">
           <Button fill variant="secondary" label={t('common.cancel')} onPress={close} />

@@ -67,3 +67,11 @@ test('CompressScreen opens the app settings from a denied camera permission', as
   await pressButton('Open settings');
   expect(openAppSettings).toHaveBeenCalledTimes(1);
 });
+
+test('CompressScreen asks before a tap outside the sheet discards a typed name', async () => {
+  await openWithResult();
+  await pressButton(/Tap to rename/);
+  await userEvent.type(screen.getByLabelText('File name'), 'x');
+  await pressButton('Close');
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
