@@ -113,7 +113,7 @@ module.exports = defineConfig([
         },
         {
           selector:
-            "JSXOpeningElement:has(> JSXAttribute[name.name='role'] Literal[value='alert']):not(:has(> JSXAttribute[name.name='aria-live']))",
+            "JSXOpeningElement:not(:has(JSXIdentifier[name='aria-live'])) > JSXAttribute[name.name='role'] Literal[value='alert']",
           message: 'Android announces role="alert" only together with aria-live.',
         },
       ],
