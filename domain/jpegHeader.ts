@@ -2,6 +2,7 @@ import { createView, readAscii } from './bytes';
 import { AppError } from './errors';
 import type { Size } from './geometry';
 import { getPayload, isAppSegment, MARKER, splitJpeg, type JpegSegment } from './jpegSegments';
+import { assertValidTables } from './jpegTables';
 
 const FRAME_MARKERS = [
   0xc0, 0xc1, 0xc2, 0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf,
@@ -30,7 +31,7 @@ export interface JpegHeader extends Size {
   dpi?: number;
 }
 
-/** Throws `corruptFile` when `jpeg` is truncated or holds no image. */
+/** Throws `corruptFile` when `jpeg` is truncated, holds no image or has damaged tables. */
 export function readJpegHeader(jpeg: Uint8Array): JpegHeader {
   return parseJpegHeader(splitJpeg(jpeg));
 }
@@ -41,6 +42,7 @@ export function parseJpegHeader(segments: JpegSegment[]): JpegHeader {
   if (!frame || !hasScan || getPayload(frame).length < MIN_FRAME_PAYLOAD_BYTES) {
     throw new AppError('corruptFile', 'JPEG has no frame header or no scan');
   }
+  assertValidTables(segments, frame);
   const view = createView(getPayload(frame));
   const exif = readExif(segments.find((segment) => isAppSegment(segment, 'exif')));
   return {

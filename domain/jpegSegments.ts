@@ -4,10 +4,12 @@ import { AppError } from './errors';
 /** ITU-T T.81, table B.1. */
 export const MARKER = {
   baselineFrame: 0xc0,
+  huffmanTables: 0xc4,
   restart0: 0xd0,
   startOfImage: 0xd8,
   endOfImage: 0xd9,
   startOfScan: 0xda,
+  quantizationTables: 0xdb,
   app0: 0xe0,
   app1: 0xe1,
   app2: 0xe2,

@@ -25,3 +25,15 @@ test.each([
 ])('isPlainJpeg of a %s JPEG is %s', async (_title, expected, createJpeg) => {
   expect(isPlainJpeg(readJpegHeader(await createJpeg()))).toBe(expected);
 });
+
+test.each([
+  ['quantization table slot', 0xdb, 4, 9],
+  ['sampling factor', 0xc0, 11, 0x71],
+  ['reference to a quantization table', 0xc0, 12, 3],
+  ['Huffman code count', 0xc4, 5, 200],
+  ['reference to a Huffman table', 0xda, 6, 0x33],
+])('readJpegHeader rejects a damaged %s', async (_title, marker, offset, value) => {
+  const jpeg = await createPhotoJpeg(SIZE);
+  jpeg[Buffer.from(jpeg).indexOf(Buffer.of(0xff, marker)) + offset] = value;
+  expect(() => readJpegHeader(jpeg)).toThrow(expect.objectContaining({ code: 'corruptFile' }));
+});
