@@ -4,7 +4,9 @@ import { encodeJpeg } from '../jpeg/encodeJpeg';
 import { getPageSize, getPageSizes, isDocumentSigned, withDocument } from '../pdfium/document';
 import { getRenderSize, renderPage } from '../pdfium/render';
 import type { DocumentJobs, RenderedPage } from '../protocol/documentJobs';
+import { assertContentsDecode } from './assertContentsDecode';
 import { getCachedDocument } from './documentCache';
+import { loadPdf } from './loadPdf';
 
 export const documentHandlers: JobHandlers<keyof DocumentJobs> = {
   async inspectPdf({ input }, context) {
@@ -13,6 +15,12 @@ export const documentHandlers: JobHandlers<keyof DocumentJobs> = {
       isSigned: isDocumentSigned(document),
       isEncrypted: document.isEncrypted,
     }));
+  },
+
+  async verifyPages({ input, pageIndexes }, context) {
+    const pdf = await loadPdf(await context.readFile(input.uri), input.password);
+    assertContentsDecode(pdf, pageIndexes);
+    return null;
   },
 
   async renderPages({ input, pages, dpi, maxSidePx, quality }, context) {

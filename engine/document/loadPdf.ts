@@ -21,6 +21,8 @@ async function parsePdf(bytes: Uint8Array, pageCount: number): Promise<PDFDocume
       throwOnInvalidObject: true,
       updateMetadata: false,
     });
+    // Throws for a /Parent that is not a dictionary or that forms a cycle, as any edit would.
+    for (const { node } of pdf.getPages()) node.ascend(() => undefined);
     return pdf.getPageCount() === pageCount ? pdf : null;
   } catch {
     return null;

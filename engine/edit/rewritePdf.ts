@@ -1,5 +1,6 @@
 import type { PDFDocument } from 'pdf-lib';
 
+import { assertContentsDecode } from '../document/assertContentsDecode';
 import { loadPdf } from '../document/loadPdf';
 import { removeSignatures } from '../document/removeSignatures';
 import type { JobContext } from '../jobContext';
@@ -14,6 +15,7 @@ export async function rewritePdf(
 ): Promise<WrittenPdf> {
   context.reportProgress({ stage: 'reading', fraction: 0 });
   const pdf = await loadPdf(await context.readFile(input.uri), input.password);
+  assertContentsDecode(pdf);
   removeSignatures(pdf);
   await context.yieldControl();
   const bytes = await serialize(pdf);

@@ -22,6 +22,9 @@ export interface DocumentJobs {
   /** Fails with passwordRequired, invalidPassword, corruptFile or tooManyPages. */
   inspectPdf: { params: { input: PdfInput }; result: PdfInfo };
 
+  /** Fails with corruptFile if one of the pages is damaged, which `renderPages` would draw blank. */
+  verifyPages: { params: { input: PdfInput; pageIndexes: number[] }; result: null };
+
   /** Writes each page as a baseline JPEG on white, with annotations and form values drawn. */
   renderPages: {
     params: {

@@ -33,6 +33,7 @@ export async function convertPagesToJpeg(
   { limit, name }: JpegPageOptions,
   context: OperationContext,
 ): Promise<ResultFile[]> {
+  await verifyPdfPages(pages, context);
   const results: ResultFile[] = [];
   for (const [index, page] of pages.entries()) {
     const { source, pageIndex, rotation } = page;
@@ -53,6 +54,20 @@ export async function convertPagesToJpeg(
     }
   }
   return results;
+}
+
+async function verifyPdfPages(pages: SourcePage[], { services, signal }: OperationContext) {
+  for (const source of new Set(pages.map((page) => page.source))) {
+    if (source.kind !== 'pdf') continue;
+    const pageIndexes = pages
+      .filter((page) => page.source === source)
+      .map((page) => page.pageIndex);
+    await services.engine.run(
+      'verifyPages',
+      { input: getPdfInput(source), pageIndexes },
+      { signal },
+    );
+  }
 }
 
 function buildNumberedName(name: string, index: number, count: number): string {

@@ -1,3 +1,4 @@
+import { assertContentsDecode } from '../../document/assertContentsDecode';
 import { loadPdf } from '../../document/loadPdf';
 import { savePdf } from '../../document/savePdf';
 import type { JobContext } from '../../jobContext';
@@ -13,6 +14,8 @@ export async function assemblePdf(
   { inputs, outputs }: JobParams<'assemblePdf'>,
   context: JobContext,
 ): Promise<WrittenPdf[]> {
+  const allPages = outputs.flatMap(({ pages }) => pages);
+  const copiedPages = allPages.filter((page) => page.kind === 'copied');
   const sources: SourceDocument[] = [];
   for (const [index, { uri, password }] of inputs.entries()) {
     context.reportProgress({
@@ -21,13 +24,18 @@ export async function assemblePdf(
       item: { unit: 'file', number: index + 1, count: inputs.length },
     });
     await context.yieldControl();
-    sources.push(indexSourceDocument(await loadPdf(await context.readFile(uri), password)));
+    const pdf = await loadPdf(await context.readFile(uri), password);
+    // Only the pages in use, so that Organize and Split can save the rest of a damaged file.
+    const pageIndexes = copiedPages
+      .filter(({ inputIndex }) => inputIndex === index)
+      .map(({ pageIndex }) => pageIndex);
+    assertContentsDecode(pdf, pageIndexes);
+    sources.push(indexSourceDocument(pdf));
   }
 
-  const pageCount = outputs.reduce((count, { pages }) => count + pages.length, 0);
   const io = {
     readFile: (uri: string) => context.readFile(uri),
-    onPage: createPageReporter(context, pageCount, inputs.length > 0 ? READING_FRACTION : 0),
+    onPage: createPageReporter(context, allPages.length, inputs.length > 0 ? READING_FRACTION : 0),
   };
   const writtenPdfs: WrittenPdf[] = [];
   for (const { uri, pages } of outputs) {
