@@ -9,6 +9,7 @@ export const ERROR_CODES = [
   'pdfRequired',
   'heicUnsupported',
   'inputTooLarge',
+  'inputsTooLarge',
   'tooManyPages',
   'tooManyPixels',
   'tooManyFiles',

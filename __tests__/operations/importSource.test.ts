@@ -49,19 +49,39 @@ test('importSource reads the page sizes of a PDF', async () => {
   });
 });
 
-async function createHugePng() {
+/** Only the header declares this size. */
+async function createWidePng(height: number) {
   const png = await createTransparentPng();
   createView(png).setUint32(16, 20_000);
-  createView(png).setUint32(20, 20_000);
+  createView(png).setUint32(20, height);
   return png;
 }
+
+async function createBlankPdf(pageCount: number) {
+  const pdf = await PDFDocument.create();
+  for (let index = 0; index < pageCount; index++) pdf.addPage();
+  return pdf.save();
+}
+
+test.each([
+  ['a 200 MP image', () => createWidePng(10_000)],
+  ['a PDF of 1,000 pages', () => createBlankPdf(1000)],
+])('importSource accepts %s', async (_title, createBytes) => {
+  await expect(importBytes(await createBytes())).resolves.toBeDefined();
+});
+
+test('importSource accepts a file of 100 MB', async () => {
+  jest.spyOn(getContext().services.files, 'getSize').mockResolvedValue(MAX_INPUT_BYTES);
+  await expect(importBytes(await createSmallJpeg())).resolves.toBeDefined();
+});
 
 test.each([
   ['an empty file', 'emptyFile', async () => new Uint8Array()],
   ['a web page', 'unsupportedType', async () => Buffer.from('<html>Session expired</html>')],
   ['a truncated JPEG', 'corruptFile', async () => (await createSmallJpeg()).slice(0, -100)],
   ['a truncated PDF', 'corruptFile', async () => Buffer.from('%PDF-1.7\n1 0 obj')],
-  ['a 400 MP image', 'tooManyPixels', createHugePng],
+  ['an image one row over 200 MP', 'tooManyPixels', () => createWidePng(10_001)],
+  ['a PDF of 1,001 pages', 'tooManyPages', () => createBlankPdf(1001)],
 ])('importSource rejects %s with %s and leaves no copy', async (_title, code, createBytes) => {
   const { services, jobDirectory } = getContext();
   await expect(importBytes(await createBytes(), 'file.jpg')).rejects.toMatchObject({ code });

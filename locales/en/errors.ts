@@ -39,6 +39,10 @@ export const errors = {
     title: 'This file is too big',
     message: 'Choose a file of up to 100 MB.',
   },
+  inputsTooLarge: {
+    title: 'These PDFs are too big together',
+    message: 'They can add up to 100 MB. Remove some, or compress them first.',
+  },
   tooManyPages: {
     title: 'Too many pages',
     message: 'A PDF can have up to 1,000 pages here.',

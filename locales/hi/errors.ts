@@ -41,6 +41,10 @@ export const errors: typeof en.errors = {
     title: 'यह फ़ाइल बहुत बड़ी है',
     message: '100 MB तक की फ़ाइल चुनें।',
   },
+  inputsTooLarge: {
+    title: 'ये PDF मिलाकर बहुत बड़ी हैं',
+    message: 'सब मिलाकर 100 MB तक हो सकती हैं। कुछ हटाएँ, या पहले उन्हें छोटा करें।',
+  },
   tooManyPages: {
     title: 'पेज बहुत ज़्यादा हैं',
     message: 'यहाँ एक PDF में 1,000 पेज तक हो सकते हैं।',

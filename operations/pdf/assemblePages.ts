@@ -2,7 +2,7 @@ import type { SizeLimit } from '@/domain/compressGoal';
 import { AppError } from '@/domain/errors';
 import { buildFileName } from '@/domain/fileNames';
 import { PDF_MIME, type ResultFile } from '@/domain/files';
-import { MAX_PAGE_COUNT } from '@/domain/inputLimits';
+import { MAX_INPUT_BYTES, MAX_PAGE_COUNT } from '@/domain/inputLimits';
 import { isInTargetRange } from '@/domain/sizeSearch';
 import { getImagePageLayout, type ImagePageSize, type SourcePage } from '@/domain/sourcePages';
 import type { PdfInput } from '@/engine/protocol/documentJobs';
@@ -35,15 +35,26 @@ export interface AssembleOptions extends WriteOptions {
   reducesPhotos?: boolean;
 }
 
+/** The engine holds every input PDF in memory at once, however few of its pages are used. */
+function assertWithinLimits(pages: SourcePage[]): void {
+  if (pages.length > MAX_PAGE_COUNT) {
+    throw new AppError('tooManyPages', `pageCount ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
+  }
+  const pdfs = pages.map(({ source }) => source).filter(({ kind }) => kind === 'pdf');
+  const sizesByUri = new Map(pdfs.map(({ uri, sizeBytes }) => [uri, sizeBytes]));
+  const totalBytes = [...sizesByUri.values()].reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  if (totalBytes > MAX_INPUT_BYTES) {
+    throw new AppError('inputsTooLarge', `totalBytes ${totalBytes} exceeds ${MAX_INPUT_BYTES}`);
+  }
+}
+
 /** Writes `pages` as one PDF. PDF pages stay as they are; images are decoded one at a time. */
 export async function assemblePages(
   pages: SourcePage[],
   options: AssembleOptions,
   context: OperationContext,
 ): Promise<ResultFile> {
-  if (pages.length > MAX_PAGE_COUNT) {
-    throw new AppError('tooManyPages', `pageCount ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
-  }
+  assertWithinLimits(pages);
   const imageCount = pages.filter(({ source }) => source.kind === 'image').length;
   const imageBounds = {
     maxBytes: Math.min(MAX_PAGE_IMAGE_BYTES, MAX_TOTAL_IMAGE_BYTES / imageCount),

@@ -1,4 +1,5 @@
 import type { ImageSource } from '@/domain/files';
+import { MAX_INPUT_BYTES } from '@/domain/inputLimits';
 import { listSourcePages } from '@/domain/sourcePages';
 import { assemblePages, type AssembleOptions } from '@/operations/pdf/assemblePages';
 
@@ -18,6 +19,14 @@ import { setUpPdfOperations } from '../../support/pdfTools/setUpPdfOperations';
 const { getContext, importImage, importPdf, readBytes, readResult } = setUpPdfOperations();
 
 const SIZE = { width: 400, height: 200 };
+
+/** Assembles two PDFs of two pages, each of which declares `sizeBytes`. */
+async function assemblePdfsOfSize(sizeBytes: number) {
+  const pdf = await createLabelledPdf('A', 2);
+  const sources = [await importPdf(pdf), await importPdf(pdf)];
+  const pages = sources.flatMap((source) => listSourcePages({ ...source, sizeBytes }));
+  return assemblePages(pages, { name: 'Merged' }, getContext());
+}
 
 function assembleImages(images: ImageSource[], options: Partial<AssembleOptions> = {}) {
   const pages = images.flatMap((image) => listSourcePages(image));
@@ -117,6 +126,15 @@ describe('assemblePages', () => {
     const [page] = listSourcePages(await importPdf(await createLabelledPdf('A', 1)));
     const result = assemblePages(Array(1001).fill(page), { name: 'Scan' }, getContext());
     await expect(result).rejects.toMatchObject({ code: 'tooManyPages' });
+  });
+
+  it('accepts PDFs that add up to 100 MB', async () => {
+    await expect(assemblePdfsOfSize(MAX_INPUT_BYTES / 2)).resolves.toMatchObject({ pageCount: 4 });
+  });
+
+  it('rejects PDFs that add up to more than 100 MB', async () => {
+    const result = assemblePdfsOfSize(MAX_INPUT_BYTES / 2 + 1);
+    await expect(result).rejects.toMatchObject({ code: 'inputsTooLarge' });
   });
 
   it('reports progress that never falls', async () => {
