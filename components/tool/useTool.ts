@@ -8,6 +8,7 @@ import { useToolRoute } from '@/hooks/useAppNavigation';
 import { useJob, type Operation } from '@/hooks/useJob';
 import { useJobDirectory } from '@/hooks/useJobDirectory';
 import { useServices } from '@/hooks/useServices';
+import { runOrCleanUp } from '@/operations/runOrCleanUp';
 
 import { importFiles } from './importFiles';
 import { pickFiles, type Picker, type PickRequest } from './pickFiles';
@@ -104,8 +105,8 @@ export function useTool<Result>({
     prepareSources,
     pickSources,
     run(operation: Operation<Result>) {
-      lastOperation.current = operation;
-      return job.run(operation);
+      lastOperation.current = (context) => runOrCleanUp(operation, context);
+      return job.run(lastOperation.current);
     },
     retry() {
       if (lastOperation.current) void job.run(lastOperation.current);
