@@ -1,6 +1,7 @@
 import { changeLanguage } from 'i18next';
 import { useEffect } from 'react';
 
+import { DoubleTapShield } from '@/components/ui/DoubleTapShield';
 import { removeAllSheets, SheetHost } from '@/components/ui/showSheet';
 import { showErrorSnackbar } from '@/components/ui/Snackbar';
 import { FirstRunScreen } from '@/features/settings';
@@ -31,6 +32,7 @@ export function AppContent() {
       ) : (
         <RootNavigator onReady={() => resumePendingTool(services).catch(showErrorSnackbar)} />
       )}
+      <DoubleTapShield />
       <SheetHost />
     </>
   );

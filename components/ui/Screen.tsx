@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DOCK, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { useDoubleTapShield } from './DoubleTapShield';
 import { Snackbar } from './Snackbar';
 
 /** The height at the bottom of a screen without a footer that the dock or the system bar covers. */
@@ -29,6 +30,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const isFocused = useIsFocused();
+  useDoubleTapShield();
   const contentClearance = footer ? 0 : bottomClearance;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { OVERLAYS, RADII, SCREEN_TRANSITION_MS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { DoubleTapShield, useDoubleTapShield } from './DoubleTapShield';
 import { useIsSheetVisible } from './showSheet';
 import { Text } from './Text';
 
@@ -43,6 +44,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isVisible = useIsSheetVisible();
+  useDoubleTapShield();
   const offset = useSharedValue(ENTER_OFFSET);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: SCREEN_TRANSITION_MS })), [offset]);
@@ -50,8 +52,9 @@ export function Sheet({
   const dragGesture = usePanGesture({
     onUpdate: (event) => offset.set(Math.max(0, event.translationY)),
     onDeactivate: (event) => {
+      // Also after a dismissal, which `onDismiss` may decline.
+      offset.set(withTiming(0));
       if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
-      else offset.set(withTiming(0));
     },
   });
 
@@ -104,6 +107,7 @@ export function Sheet({
             {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        <DoubleTapShield />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -3,6 +3,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { SPRINGS } from '@/constants/theme';
 
+import { registerTap } from './DoubleTapShield';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const DISABLED_OPACITY = 0.45;
 
@@ -27,7 +29,7 @@ export function SpringPressable({
     <AnimatedPressable
       role="button"
       {...props}
-      onPress={() => onPress?.()}
+      onPress={({ nativeEvent }) => registerTap(nativeEvent) && onPress?.()}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRINGS.press))}
       onPressOut={() => scale.set(withSpring(1, SPRINGS.press))}
       style={[style, props.disabled && { opacity: DISABLED_OPACITY }, animatedStyle]}
