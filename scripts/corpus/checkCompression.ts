@@ -5,10 +5,10 @@ import { pathToFileURL } from 'node:url';
 
 import type { CompressGoal } from '@/domain/compressGoal';
 
+import { assertSameThumbnails } from './comparePixels';
 import type { CheckEnvironment, CorpusFile } from './corpus';
 import {
   assertValidPdf,
-  type PdfFile,
   readPageSizes,
   readStructure,
   readText,
@@ -17,14 +17,6 @@ import {
 
 /** Mean difference of 0 to 255. It catches a blank, inverted, rotated or recoloured page. */
 const MAX_THUMBNAIL_DIFFERENCE = 12;
-
-function assertSameAppearance(input: PdfFile, output: PdfFile): void {
-  const [expected, actual] = [input, output].map(renderThumbnails);
-  const difference =
-    expected.reduce((sum, value, index) => sum + Math.abs(value - actual[index]), 0) /
-    expected.length;
-  assert.ok(difference <= MAX_THUMBNAIL_DIFFERENCE, `thumbnails differ by ${difference}`);
-}
 
 /** Compresses `file`, and asserts everything that holds for any goal. */
 export async function checkCompression(
@@ -55,7 +47,8 @@ export async function checkCompression(
   } else if (!notices.includes('pagesRasterized')) {
     assert.ok(readText(output) === readText(file), 'text differs');
     assert.deepEqual(readStructure(output), { ...readStructure(file), hasSignature: false });
-    assertSameAppearance(file, output);
+    const [actual, expected] = [output, file].map((pdf) => renderThumbnails(pdf));
+    assertSameThumbnails(actual, expected, MAX_THUMBNAIL_DIFFERENCE);
   }
   return { ...result, summary: `${inputBytes} -> ${sizeBytes} bytes, ${elapsedMs} ms ${notices}` };
 }

@@ -26,13 +26,25 @@ function runQpdf({ filePath, password = '' }: PdfFile, options: string[], status
   return runTool('qpdf', [`--password=${password}`, ...options, filePath], statuses);
 }
 
+/** By path. Split checks hundreds of outputs against one input. */
+const checkStatuses = new Map<string, number | null>();
+
+function hasWarnings({ filePath, password = '' }: PdfFile): boolean {
+  if (!checkStatuses.has(filePath)) {
+    const { status } = spawnSync('qpdf', [`--password=${password}`, '--check', filePath]);
+    checkStatuses.set(filePath, status);
+  }
+  return checkStatuses.get(filePath) === QPDF_WARNING_STATUS;
+}
+
 /** Throws on a structural error, and on a warning unless `input` has warnings too. */
 export function assertValidPdf(output: PdfFile, input?: PdfFile): void {
-  const inputHasWarnings =
-    input !== undefined &&
-    spawnSync('qpdf', [`--password=${input.password ?? ''}`, '--check', input.filePath]).status ===
-      QPDF_WARNING_STATUS;
-  runQpdf(output, ['--check'], inputHasWarnings ? [0, QPDF_WARNING_STATUS] : [0]);
+  try {
+    runQpdf(output, ['--check']);
+  } catch (error) {
+    if (!input || !hasWarnings(input)) throw error;
+    runQpdf(output, ['--check'], [0, QPDF_WARNING_STATUS]);
+  }
 }
 
 /** Each page's displayed size in whole points, such as `595x842`. */
@@ -49,10 +61,16 @@ export function readText(file: PdfFile): string {
   return runPoppler('pdftotext', file, [], ['-']).toString();
 }
 
-/** Each page as a small PPM thumbnail, concatenated. */
-export function renderThumbnails(file: PdfFile): Buffer {
+/** The RGB pixels of each page, at THUMBNAIL_SIDE_PX a side. */
+export function renderThumbnails(file: PdfFile, flags: string[] = []): Buffer[] {
   const side = String(THUMBNAIL_SIDE_PX);
-  return runPoppler('pdftoppm', file, ['-cropbox', '-scale-to-x', side, '-scale-to-y', side]);
+  const options = [...flags, '-cropbox', '-scale-to-x', side, '-scale-to-y', side];
+  const ppm = runPoppler('pdftoppm', file, options);
+  const headerBytes = `P6\n${side} ${side}\n255\n`.length;
+  const pageBytes = headerBytes + 3 * THUMBNAIL_SIDE_PX ** 2;
+  return Array.from({ length: ppm.length / pageBytes }, (_, index) =>
+    ppm.subarray(index * pageBytes + headerBytes, (index + 1) * pageBytes),
+  );
 }
 
 interface QpdfOutline {
@@ -73,12 +91,17 @@ function flattenOutlines(outlines: QpdfOutline[]): string[] {
   ]);
 }
 
+/** A copy without encryption, object streams or unreferenced objects. Streams stay encoded. */
+export function readPlainPdf({ filePath, password = '' }: PdfFile): Buffer {
+  const options = ['--decrypt', '--object-streams=disable', '--stream-data=preserve'];
+  const args = [`--password=${password}`, ...options, filePath, '-'];
+  return runTool('qpdf', args, [0, QPDF_WARNING_STATUS]);
+}
+
 /** What a rewrite must keep, besides the pages and their text. */
 export function readStructure(file: PdfFile) {
   const statuses = [0, QPDF_WARNING_STATUS];
-  // A copy without object streams, and without unreferenced objects.
-  const plainArgs = ['--decrypt', '--object-streams=disable', file.filePath, '-'];
-  const plainPdf = runTool('qpdf', [`--password=${file.password ?? ''}`, ...plainArgs], statuses);
+  const plainPdf = readPlainPdf(file);
   const plainText = plainPdf.toString('latin1');
   // qpdf fails on the `acroform` key of some files that have no form.
   const keys = plainPdf.includes('/AcroForm') ? ['outlines', 'acroform'] : ['outlines'];

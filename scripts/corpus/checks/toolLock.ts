@@ -4,10 +4,14 @@ import type { PdfSource } from '@/domain/files';
 import { importSource } from '@/operations/importSource';
 import { lockPdf, unlockPdf } from '@/operations/pdf/editTools';
 
+import { assertSameThumbnails } from '../comparePixels';
 import { assertValidPdf, readStructure, readText, renderThumbnails } from '../pdfReaders';
-import { assertSamePicture, assertSamePixels, createToolCheck, renderPage } from '../pdfToolCheck';
+import { createToolCheck } from '../pdfToolCheck';
 
 const PASSWORD = 'पासवर्ड 1';
+
+/** Of 255. Decryption rounds numbers to 32 bits, which can shift a scan's thumbnail by a pixel. */
+const MAX_UNLOCKED_DIFFERENCE = 12;
 
 export default createToolCheck(['pdf', 'scans'], async ({ file, source, context, keepResult }) => {
   const locked = await lockPdf(source, PASSWORD, context);
@@ -16,9 +20,9 @@ export default createToolCheck(['pdf', 'scans'], async ({ file, source, context,
   const outputs = [locked, unlocked].map(keepResult);
 
   assert.throws(() => assertValidPdf({ ...outputs[0], password: 'wrong' }), /invalid password/);
-  assertSamePixels(renderThumbnails(outputs[0]), renderThumbnails(file));
-  // Decryption rounds numbers to 32 bits, which can shift a scan's thumbnail by a whole pixel.
-  await assertSamePicture(renderPage(outputs[1], 0), renderPage(file, 0));
+  const thumbnails = renderThumbnails(file);
+  assertSameThumbnails(renderThumbnails(outputs[0]), thumbnails);
+  assertSameThumbnails(renderThumbnails(outputs[1]), thumbnails, MAX_UNLOCKED_DIFFERENCE);
   const [text, structure] = [readText(file), readStructure(file)];
   for (const output of outputs) {
     assert.ok(readText(output) === text, 'text differs');

@@ -3,8 +3,9 @@ import assert from 'node:assert/strict';
 import { importSource } from '@/operations/importSource';
 import { mergeSources } from '@/operations/pdf/pageTools';
 
+import { assertSameThumbnails } from '../comparePixels';
 import { readStructure, readText, renderThumbnails } from '../pdfReaders';
-import { assertSamePixels, createToolCheck, readBookmarks } from '../pdfToolCheck';
+import { createToolCheck, readBookmarks } from '../pdfToolCheck';
 
 // A file merged with its own copy has a conflict in every field and destination name.
 export default createToolCheck(['pdf', 'scans'], async ({ file, source, context, keepResult }) => {
@@ -14,7 +15,7 @@ export default createToolCheck(['pdf', 'scans'], async ({ file, source, context,
 
   assert.ok(readText(output) === readText(file).repeat(2), 'text differs');
   const thumbnails = renderThumbnails(file);
-  assertSamePixels(renderThumbnails(output), Buffer.concat([thumbnails, thumbnails]));
+  assertSameThumbnails(renderThumbnails(output), [...thumbnails, ...thumbnails]);
 
   const bookmarks = readBookmarks(file);
   const shiftedBookmarks = bookmarks.map(({ title, pageNumber }) => ({
