@@ -39,6 +39,12 @@ async function launchCamera(): Promise<ImagePicker.ImagePickerResult> {
   }
 }
 
+function launchGallery(multiple: boolean): Promise<ImagePicker.ImagePickerResult> {
+  return mapStorageErrors(() =>
+    ImagePicker.launchImageLibraryAsync({ ...UNCHANGED_IMAGE, allowsMultipleSelection: multiple }),
+  );
+}
+
 async function launchDocumentPicker(mimeTypes: string[], multiple: boolean): Promise<File[]> {
   if (multiple) return (await File.pickFileAsync({ mimeTypes, multipleFiles: true })).result ?? [];
   const { result } = await File.pickFileAsync({ mimeTypes });
@@ -55,24 +61,26 @@ async function launchScanner(maxPageCount: number): Promise<string[]> {
 }
 
 export function createPickerService(copies: PickedCopies): PickerService {
+  let isImagePickerOpen = false;
+
+  /**
+   * If Android destroys the activity but not the process, the library never settles that launch,
+   * and answers every later one as cancelled without opening anything.
+   */
+  async function runImagePicker(launch: () => Promise<ImagePicker.ImagePickerResult>) {
+    if (isImagePickerOpen) throw new AppError('restartRequired', 'an earlier launch is pending');
+    isImagePickerOpen = true;
+    return moveAssets(await launch().finally(() => (isImagePickerOpen = false)));
+  }
+
   function moveAssets({ assets }: ImagePicker.ImagePickerResult): Promise<PickedFile[]> {
     return copies.moveCacheFiles((assets ?? []).map(describeAsset));
   }
 
   return {
-    async takePhoto() {
-      return moveAssets(await launchCamera());
-    },
+    takePhoto: () => runImagePicker(launchCamera),
 
-    async pickPhotos({ multiple }) {
-      const result = await mapStorageErrors(() =>
-        ImagePicker.launchImageLibraryAsync({
-          ...UNCHANGED_IMAGE,
-          allowsMultipleSelection: multiple,
-        }),
-      );
-      return moveAssets(result);
-    },
+    pickPhotos: ({ multiple }) => runImagePicker(() => launchGallery(multiple)),
 
     async pickDocuments({ kinds, multiple }) {
       const mimeTypes = kinds.map((kind) => MIME_TYPE_BY_KIND[kind]);

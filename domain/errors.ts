@@ -17,6 +17,7 @@ export const ERROR_CODES = [
   'cameraPermissionDenied',
   'storagePermissionDenied',
   'cameraUnavailable',
+  'restartRequired',
   'scannerUnavailable',
   'barcodeScannerUnavailable',
   'ocrFailed',

@@ -4,6 +4,7 @@ import type { PickedFile, SourceKind } from '@/domain/files';
 export interface PickerService {
   /** Rejects with `cameraPermissionDenied`, `storagePermissionDenied` or `cameraUnavailable`. */
   takePhoto(): Promise<PickedFile[]>;
+  /** Both this and `takePhoto` reject with `restartRequired` after an interrupted launch. */
   pickPhotos(options: { multiple: boolean }): Promise<PickedFile[]>;
   pickDocuments(options: {
     kinds: readonly SourceKind[];

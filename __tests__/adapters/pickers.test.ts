@@ -155,3 +155,10 @@ test('getPendingPhotos returns no files on an ordinary start', async () => {
   imagePicker.getPendingResultAsync.mockResolvedValue(null);
   expect(await pickers.getPendingPhotos()).toEqual([]);
 });
+
+test('takePhoto rejects with restartRequired after a launch that never settled', async () => {
+  const interruptedPickers = createPickerService(createPickedCopies(createFileService()));
+  imagePicker.launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
+  void interruptedPickers.pickPhotos({ multiple: false });
+  await expect(interruptedPickers.takePhoto()).rejects.toMatchObject({ code: 'restartRequired' });
+});

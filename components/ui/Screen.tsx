@@ -33,7 +33,12 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   useDoubleTapShield();
   const contentClearance = footer ? 0 : bottomClearance;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers what the footer otherwise clears.
+      keyboardVerticalOffset={footer ? -bottomClearance : 0}
+      style={styles.screen}
+    >
       <View style={{ paddingTop: insets.top }}>{header}</View>
       <View style={styles.body}>
         {isScrollable ? (

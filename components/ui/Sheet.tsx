@@ -77,6 +77,7 @@ export function Sheet({
         />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           pointerEvents="box-none"
           style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
         >

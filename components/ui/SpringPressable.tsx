@@ -29,6 +29,8 @@ export function SpringPressable({
     <AnimatedPressable
       role="button"
       {...props}
+      // Otherwise Android fades each layer separately, and a disabled button looks enabled.
+      needsOffscreenAlphaCompositing={!!props.disabled}
       onPress={({ nativeEvent }) => registerTap(nativeEvent) && onPress?.()}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRINGS.press))}
       onPressOut={() => scale.set(withSpring(1, SPRINGS.press))}

@@ -73,6 +73,11 @@ export const errors = {
     title: 'The camera didn’t start',
     message: 'Close other apps that use it, or choose a photo from the gallery.',
   },
+  restartRequired: {
+    title: 'Form Naap needs a restart',
+    message:
+      'To use the camera or the gallery again, close Form Naap from your recent apps and open it. Until then, choose Document.',
+  },
   scannerUnavailable: {
     title: 'No scanner on this phone, so the camera is used',
     message: 'Take a photo with the camera instead.',
