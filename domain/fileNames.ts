@@ -75,6 +75,19 @@ export async function getUniqueName(
   return candidate;
 }
 
+/**
+ * As `getUniqueName`, for a title or a directory. The counter goes last, because the text after
+ * the dot in "B.Ed" is not an extension.
+ */
+export async function getUniqueLabel(
+  label: string,
+  isTaken: (candidate: string) => boolean | Promise<boolean>,
+): Promise<string> {
+  let candidate = label;
+  for (let counter = 2; await isTaken(candidate); counter++) candidate = `${label} (${counter})`;
+  return candidate;
+}
+
 function getOutputStem(text: string): string {
   return sanitizeFileStem(sanitizeFileStem(text).replace(FILE_TYPE_SUFFIXES, '')) || FALLBACK_STEM;
 }

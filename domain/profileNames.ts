@@ -1,4 +1,4 @@
-import { isSameName, sanitizeFileStem } from './fileNames';
+import { getUniqueLabel, isSameName, sanitizeFileStem } from './fileNames';
 import { profileSchema } from './records';
 
 const FALLBACK_DIRECTORY_NAME = 'Profile';
@@ -20,18 +20,12 @@ export function findProfileNameError(
   return otherNames.some((other) => isSameName(other, name)) ? 'taken' : undefined;
 }
 
-/**
- * Returns one safe path segment for `profileName`, with a counter when it is taken. The counter
- * goes last, because the text after the dot in "S.Devi" is not an extension.
- */
-export async function getUniqueDirectoryName(
+/** Returns one safe path segment for `profileName`, with a counter when it is taken. */
+export function getUniqueDirectoryName(
   profileName: string,
   isTaken: (candidate: string) => boolean | Promise<boolean>,
 ): Promise<string> {
-  const stem = sanitizeFileStem(profileName) || FALLBACK_DIRECTORY_NAME;
-  let candidate = stem;
-  for (let counter = 2; await isTaken(candidate); counter++) candidate = `${stem} (${counter})`;
-  return candidate;
+  return getUniqueLabel(sanitizeFileStem(profileName) || FALLBACK_DIRECTORY_NAME, isTaken);
 }
 
 /** The letter on a profile's avatar. */

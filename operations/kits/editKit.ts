@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { KitTemplate } from '@/constants/kitTemplates';
-import { getUniqueName, isSameName } from '@/domain/fileNames';
+import { getUniqueLabel, isSameName } from '@/domain/fileNames';
 import type { FormKit, Slot, SlotReference } from '@/domain/kit';
 import { createId } from '@/services/createId';
 import { formKits } from '@/stores/formKits';
@@ -15,7 +15,7 @@ export function createKit(profileId: string, title: string, template?: KitTempla
     const kit: FormKit = {
       id: createId(),
       profileId,
-      title: await getUniqueName(title, (candidate) =>
+      title: await getUniqueLabel(title, (candidate) =>
         others.some((other) => isSameName(other.title, candidate)),
       ),
       fileIds: [],

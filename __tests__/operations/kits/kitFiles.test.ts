@@ -89,6 +89,11 @@ test('createKit numbers a repeated title', async () => {
   expect((await createKit(DEFAULT_PROFILE_ID, 'Exam')).title).toBe('Exam (2)');
 });
 
+test('createKit puts the counter after a title with a dot', async () => {
+  await createKit(DEFAULT_PROFILE_ID, 'B.Ed');
+  expect((await createKit(DEFAULT_PROFILE_ID, 'B.Ed')).title).toBe('B.Ed (2)');
+});
+
 test('updateKit keeps both of two concurrent changes', async () => {
   const { id } = await createKit(DEFAULT_PROFILE_ID, 'Exam');
   await Promise.all([
