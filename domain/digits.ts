@@ -46,3 +46,10 @@ export function parseNumber(text: string): ParsedNumber {
   }
   return { ok: false, error: NUMBER_WITH_COMMA.test(normalized) ? 'ambiguous' : 'notANumber' };
 }
+
+/** Returns undefined unless `text` is an integer in the inclusive range, in any script's digits. */
+export function parseInteger(text: string, minimum: number, maximum: number): number | undefined {
+  const parsed = parseNumber(text);
+  if (!parsed.ok || !Number.isInteger(parsed.value)) return undefined;
+  return parsed.value >= minimum && parsed.value <= maximum ? parsed.value : undefined;
+}

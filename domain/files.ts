@@ -4,6 +4,9 @@ export const PDF_MIME = 'application/pdf';
 export const JPEG_MIME = 'image/jpeg';
 export type OutputMime = typeof PDF_MIME | typeof JPEG_MIME;
 
+/** The same in every language. */
+export const FORMAT_LABELS: Record<OutputMime, string> = { [PDF_MIME]: 'PDF', [JPEG_MIME]: 'JPG' };
+
 /** A file from a picker, another app, the Library or an earlier tool, not yet validated. */
 export interface PickedFile {
   uri: string;
@@ -67,4 +70,8 @@ export interface ResultFile {
   /** The password that opens a locked result, for its preview. Held in memory only. */
   password?: string;
   notices: ResultNotice[];
+}
+
+export function sumSizeBytes(files: { sizeBytes: number }[]): number {
+  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }

@@ -10,8 +10,8 @@ export function removePage(pages: SourcePage[], page: SourcePage): SourcePage[] 
   return pages.filter((other) => getPageKey(other) !== getPageKey(page));
 }
 
-/** Puts `page` at `index`, whether or not `pages` already holds it. */
-export function placePage(pages: SourcePage[], page: SourcePage, index: number): SourcePage[] {
+/** Inserts `page` at `index`, or moves it there if `pages` already holds it. */
+export function insertPage(pages: SourcePage[], page: SourcePage, index: number): SourcePage[] {
   const others = removePage(pages, page);
   return [...others.slice(0, index), page, ...others.slice(index)];
 }

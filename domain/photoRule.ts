@@ -12,7 +12,7 @@ export const photoSideSchema = z.int().min(MIN_PHOTO_SIDE_PX).max(MAX_PHOTO_SIDE
 export const dpiSchema = z.int().min(MIN_DPI).max(MAX_DPI);
 
 /** In pixels. */
-export const photoSizeSchema = z.discriminatedUnion('kind', [
+const photoSizeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('exact'), width: photoSideSchema, height: photoSideSchema }),
   z.object({
     kind: z.literal('ratio'),

@@ -1,9 +1,9 @@
 import { normalizeDigits, parseNumber, type NumberError } from './digits';
 
 export const KB_PER_MB = 1024;
-export const MIN_LIMIT_KB = 5;
-export const MAX_LIMIT_KB = 10 * KB_PER_MB;
-export const MIN_MINIMUM_KB = 1;
+const MIN_LIMIT_KB = 5;
+const MAX_LIMIT_KB = 10 * KB_PER_MB;
+const MIN_MINIMUM_KB = 1;
 export const LIMIT_PRESETS_KB = [20, 50, 100, 200, 500, KB_PER_MB, 2 * KB_PER_MB] as const;
 
 export type SizeUnit = 'KB' | 'MB';

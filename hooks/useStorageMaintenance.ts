@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { createSilentContext } from '@/operations/context';
 import { createJobDirectoryUri } from '@/operations/locations';
 import { maintainStorage } from '@/operations/maintainStorage';
 
@@ -13,10 +14,9 @@ export function useStorageMaintenance(): void {
   const services = useServices();
   useEffect(() => {
     const controller = new AbortController();
-    const { signal } = controller;
     const jobDirectory = createJobDirectoryUri(services.files);
     const timer = setTimeout(() => {
-      maintainStorage({ services, jobDirectory, signal, onProgress: () => undefined }, Date.now())
+      maintainStorage(createSilentContext(services, jobDirectory, controller.signal), Date.now())
         .finally(() => services.files.remove(jobDirectory))
         .catch(() => undefined);
     }, START_DELAY_MS);

@@ -6,7 +6,7 @@ import { createSignedResult, isSignedAndFitting } from '@/domain/signedPdf';
 import { createId } from '@/services/createId';
 
 import { compressSource } from './compressSource';
-import type { OperationContext } from './context';
+import { silenceProgress, type OperationContext } from './context';
 import { importSource } from './importSource';
 
 /** One file of a batch. It has no `source` when its import failed with `errorCode`. */
@@ -32,7 +32,7 @@ export async function importBatch(
   for (const [index, file] of files.entries()) {
     const item = { unit: 'file', number: index + 1, count: files.length } as const;
     context.onProgress({ stage: 'reading', fraction: index / files.length, item });
-    const outcome = await importSource(file, { ...context, onProgress: () => undefined }).then(
+    const outcome = await importSource(file, silenceProgress(context)).then(
       (source) => ({ source }),
       (error: unknown) => ({ errorCode: getErrorCode(error) }),
     );

@@ -16,12 +16,16 @@ export function createJobUri(context: Pick<OperationContext, 'jobDirectory'>, ex
   return joinUri(context.jobDirectory, `${createId()}.${extension}`);
 }
 
-/** A context for short work that shows no progress and cannot be cancelled. */
-export function createSilentContext(services: Services, jobDirectory: string): OperationContext {
-  return {
-    services,
-    jobDirectory,
-    signal: new AbortController().signal,
-    onProgress: () => undefined,
-  };
+/** A context for work that shows no progress. Without `signal` it cannot be cancelled. */
+export function createSilentContext(
+  services: Services,
+  jobDirectory: string,
+  signal = new AbortController().signal,
+): OperationContext {
+  return { services, jobDirectory, signal, onProgress: () => undefined };
+}
+
+/** The context of a step whose own progress is not reported. */
+export function silenceProgress({ services, jobDirectory, signal }: OperationContext) {
+  return createSilentContext(services, jobDirectory, signal);
 }

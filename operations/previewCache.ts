@@ -1,6 +1,7 @@
 import type { ResultFile, Source } from '@/domain/files';
 import type { Services } from '@/services';
 
+import { createSilentContext } from './context';
 import { createJobDirectoryUri } from './locations';
 import { renderPreview } from './renderPreview';
 
@@ -25,12 +26,7 @@ export function getPreviewKey({ file, pageIndex, maxSidePx }: PreviewRequest): s
 function createEntry({ file, ...options }: PreviewRequest, services: Services): CacheEntry {
   const controller = new AbortController();
   const jobDirectory = createJobDirectoryUri(services.files);
-  const context = {
-    services,
-    jobDirectory,
-    signal: controller.signal,
-    onProgress: () => undefined,
-  };
+  const context = createSilentContext(services, jobDirectory, controller.signal);
   const preview = renderPreview(file, options, context);
   return {
     preview,

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { getUniqueName, isSameName } from '@/domain/fileNames';
+import { getUniqueLabel, isSameName } from '@/domain/fileNames';
 import { getUniqueDirectoryName, normalizeProfileName } from '@/domain/profileNames';
 import { DEFAULT_PROFILE_ID, type Profile } from '@/domain/records';
 import { createId } from '@/services/createId';
@@ -51,7 +51,7 @@ export function addProfile(name: string, downloads: DownloadsService): Promise<P
 export async function recoverProfile(profileId: string, downloads: DownloadsService) {
   const { profiles } = useProfileStore.getState();
   if (profiles.some((profile) => profile.id === profileId)) return;
-  const name = await getUniqueName(t('profiles.recoveredName'), (candidate) =>
+  const name = await getUniqueLabel(t('profiles.recoveredName'), (candidate) =>
     profiles.some((profile) => isSameName(profile.name, candidate)),
   );
   await createProfile(profileId, name, downloads);

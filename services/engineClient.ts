@@ -35,7 +35,7 @@ export function createEngineClient(files: EngineOutputFiles): EngineClient {
   let host: EngineHostHandle | null = null;
   let timer: ReturnType<typeof setInterval> | undefined;
 
-  function send(message: HostMessage) {
+  function sendMessage(message: HostMessage) {
     host?.postMessage(JSON.stringify(message));
   }
 
@@ -88,7 +88,7 @@ export function createEngineClient(files: EngineOutputFiles): EngineClient {
     } else if (pageState === 'idle' && host) {
       pageState = 'busy';
       restartInactivityTimer();
-      send({ type: 'run', name: activeJob.name, params: activeJob.params });
+      sendMessage({ type: 'run', name: activeJob.name, params: activeJob.params });
     }
   }
 
@@ -100,7 +100,7 @@ export function createEngineClient(files: EngineOutputFiles): EngineClient {
     restartTimer(CANCEL_TIMEOUT_MS, () =>
       failPage(new AppError('engineTimeout', `no answer to cancel in ${CANCEL_TIMEOUT_MS} ms`)),
     );
-    send({ type: 'cancel' });
+    sendMessage({ type: 'cancel' });
   }
 
   function handleLoading(userAgent: string) {
@@ -123,7 +123,7 @@ export function createEngineClient(files: EngineOutputFiles): EngineClient {
         void job
           .writeChunk(message)
           .catch((error) => abortJob(job, error))
-          .then(() => job === activeJob && send({ type: 'chunkHandled' }));
+          .then(() => job === activeJob && sendMessage({ type: 'chunkHandled' }));
         return;
       case 'result':
         job.resolve(message.result);

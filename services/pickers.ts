@@ -17,3 +17,8 @@ export interface PickerService {
   /** Deletes the temporary copy that a picker or a share made. Any other file is left alone. */
   releaseFile(file: PickedFile): Promise<void>;
 }
+
+/** Never rejects: a copy that cannot be deleted now expires later. */
+export async function releaseFiles(files: PickedFile[], pickers: PickerService): Promise<void> {
+  await Promise.allSettled(files.map((file) => pickers.releaseFile(file)));
+}

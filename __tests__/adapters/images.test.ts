@@ -36,14 +36,14 @@ beforeEach(() => {
   jest.mocked(flattenOnWhite).mockReturnValue(Uint8Array.of(3));
 });
 
-async function decode(format: ImageFormat = 'jpeg') {
+async function decodeImage(format: ImageFormat = 'jpeg') {
   const { files, createPickedFile } = getContext().services;
   const { uri } = await createPickedFile(Uint8Array.of(1));
   return createImageService(files).decode({ uri, format }, { width: 999.6, height: 800 });
 }
 
 test('decode passes whole-pixel bounds to the decoder', async () => {
-  await decode();
+  await decodeImage();
   expect(manipulate).toHaveBeenCalledWith(expect.any(String), { maxWidth: 1000, maxHeight: 800 });
 });
 
@@ -52,20 +52,20 @@ test.each([
   ['heic', 'heicUnsupported'],
 ] as const)('decode of an unreadable %s rejects with %s', async (format, code) => {
   manipulatorContext.renderAsync.mockRejectedValue(new Error('Could not load the image'));
-  await expect(decode(format)).rejects.toMatchObject({ code });
+  await expect(decodeImage(format)).rejects.toMatchObject({ code });
   expect(manipulatorContext.release).toHaveBeenCalled();
 });
 
 test('decode flattens a PNG and removes the intermediate files', async () => {
   const { files } = getContext().services;
-  await decode('png');
+  await decodeImage('png');
   expect(flattenOnWhite).toHaveBeenCalledWith(PNG_BYTES);
   expect(await files.exists((await image.saveAsync.mock.results[0].value).uri)).toBe(false);
   expect(await files.exists(manipulate.mock.calls[1][0])).toBe(false);
 });
 
 test('encodeJpeg gives each quality whether the platform truncates or rounds', async () => {
-  const decoded = await decode();
+  const decoded = await decodeImage();
   for (let quality = 30; quality <= 100; quality++) {
     await decoded.encodeJpeg(quality);
     const percent = image.saveAsync.mock.lastCall[0].compress * 100;
@@ -75,7 +75,7 @@ test('encodeJpeg gives each quality whether the platform truncates or rounds', a
 
 test('encodeJpeg rejects with storageFull when the file cannot be created', async () => {
   image.saveAsync.mockRejectedValue(new Error('open failed: ENOSPC (No space left on device)'));
-  await expect((await decode()).encodeJpeg(80)).rejects.toMatchObject({ code: 'storageFull' });
+  await expect((await decodeImage()).encodeJpeg(80)).rejects.toMatchObject({ code: 'storageFull' });
 });
 
 test.each([0, 3])(
@@ -84,20 +84,22 @@ test.each([0, 3])(
     image.saveAsync.mockResolvedValue(
       await getContext().services.createPickedFile(JPEG_BYTES.slice(0, length)),
     );
-    await expect((await decode()).encodeJpeg(80)).rejects.toMatchObject({ code: 'storageFull' });
+    await expect((await decodeImage()).encodeJpeg(80)).rejects.toMatchObject({
+      code: 'storageFull',
+    });
   },
 );
 
 test('transform clamps a crop to the rotated image', async () => {
   const crop = { x: -10, y: 3500.4, width: 5000, height: 900 };
-  await (await decode()).transform({ rotation: 90, crop });
+  await (await decodeImage()).transform({ rotation: 90, crop });
   expect(manipulatorContext.crop.mock.calls).toEqual([
     [{ originX: 0, originY: 3500, width: 3000, height: 500 }],
   ]);
 });
 
 test('transform halves repeatedly, then resizes to both exact dimensions', async () => {
-  await (await decode()).transform({ resize: { width: 413, height: 531 } });
+  await (await decodeImage()).transform({ resize: { width: 413, height: 531 } });
   expect(manipulatorContext.resize.mock.calls.flat()).toEqual([
     { width: 2000, height: 1500 },
     { width: 1000, height: 750 },

@@ -1,4 +1,4 @@
-import { normalizeDigits, parseNumber } from '@/domain/digits';
+import { normalizeDigits, parseInteger, parseNumber } from '@/domain/digits';
 
 test('normalizeDigits converts digits and keeps other text', () => {
   expect(normalizeDigits('पेज १-९, ৫০')).toBe('पेज 1-9, 50');
@@ -31,3 +31,15 @@ test.each(['abc', '-5', '1e3', '0x10', '5 0', '1.2.3', '.', '20-50', 'Infinity']
     expect(parseNumber(text)).toEqual({ ok: false, error: 'notANumber' });
   },
 );
+
+test.each([
+  ['0', 0],
+  [' 20 ', 20],
+  ['१२', 12],
+])('parseInteger reads "%s" as %d', (text, expected) => {
+  expect(parseInteger(text, 0, 20)).toBe(expected);
+});
+
+test.each(['', '21', '-1', '1.5', '1,5', 'iv'])('parseInteger rejects "%s"', (text) => {
+  expect(parseInteger(text, 0, 20)).toBeUndefined();
+});

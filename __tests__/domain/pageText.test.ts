@@ -1,6 +1,6 @@
 import { assessPageText, type PageText } from '@/domain/pageText';
 
-function assess(text: string, overrides: Partial<PageText> = {}) {
+function assessText(text: string, overrides: Partial<PageText> = {}) {
   return assessPageText({ text, fontNames: ['Arial'], imageCoverage: 0, ...overrides });
 }
 
@@ -14,37 +14,37 @@ describe('assessPageText', () => {
     '\uf0b7 A bullet from the Symbol font starts this line',
     'The form ds is the length element, and ds is small',
   ])('accepts "%s"', (text) => {
-    expect(assess(text)).toBe('sound');
+    expect(assessText(text)).toBe('sound');
   });
 
   it('reports a page without text', () => {
-    expect(assess(' \n')).toBe('missing');
+    expect(assessText(' \n')).toBe('missing');
   });
 
   it("reports a scan whose only text is the scanner's name", () => {
-    expect(assess('Scanned with a phone', { imageCoverage: 0.9 })).toBe('missing');
+    expect(assessText('Scanned with a phone', { imageCoverage: 0.9 })).toBe('missing');
   });
 
   it('accepts the OCR layer of a scan', () => {
-    expect(assess('Statement of marks. '.repeat(20), { imageCoverage: 1 })).toBe('sound');
+    expect(assessText('Statement of marks. '.repeat(20), { imageCoverage: 1 })).toBe('sound');
   });
 
   it.each(['ABCDEE+KrutiDev010', 'DevLys 010', 'Walkman-Chanakya905', 'DV-TTYogesh'])(
     'reports the legacy font %s',
     (fontName) => {
-      expect(assess('Hkkjr', { fontNames: ['Arial', fontName] })).toBe('legacyFont');
+      expect(assessText('Hkkjr', { fontNames: ['Arial', fontName] })).toBe('legacyFont');
     },
   );
 
   it.each(['Hkkjr ds lafo/kku esa ;g fy[kk gS vkSj', 'ÖæÚUÌ ·¤è âÚU·¤æÚU'])(
     'reports "%s" as a legacy font without its name',
     (text) => {
-      expect(assess(text)).toBe('legacyFont');
+      expect(assessText(text)).toBe('legacyFont');
     },
   );
 
   it('reports glyphs without a Unicode mapping', () => {
-    expect(assess('\u0003\u0011\ufffd \ue001ab')).toBe('unmapped');
+    expect(assessText('\u0003\u0011\ufffd \ue001ab')).toBe('unmapped');
   });
 
   it.each([
@@ -54,6 +54,6 @@ describe('assessPageText', () => {
     ['two vowel signs together', 'जतूे'],
     ['a conjunct without a mapping', 'यह परीक्षा का प\ufffdन बहुत ही सरल और छोटा है'],
   ])('reports Hindi with %s', (_description, text) => {
-    expect(assess(text)).toBe('brokenHindi');
+    expect(assessText(text)).toBe('brokenHindi');
   });
 });

@@ -18,11 +18,11 @@ import {
 
 const getContext = setUpLibrary();
 const getServices = () => getContext().services;
-const add = (name: string) => addProfile(name, getServices().downloads);
+const addNamedProfile = (name: string) => addProfile(name, getServices().downloads);
 const getProfiles = () => useProfileStore.getState().profiles;
 
 async function addWithDownload(name: string) {
-  const profile = await add(name);
+  const profile = await addNamedProfile(name);
   const record = await savePhoto(getContext(), 'photo.jpg', profile);
   const uri = getRecordUri(getServices().files, record);
   await saveToDownloads({ ...record, uri }, getDownloadsDirectory(profile), getServices());
@@ -30,20 +30,20 @@ async function addWithDownload(name: string) {
 }
 
 test('addProfile gives names that strip to the same text separate directories', async () => {
-  const profiles = await Promise.all(['A/B', 'ab', 'A:B'].map(add));
+  const profiles = await Promise.all(['A/B', 'ab', 'A:B'].map(addNamedProfile));
   expect(profiles.map((profile) => profile.directoryName)).toEqual(['AB', 'ab (2)', 'AB (3)']);
 });
 
 test('addProfile does not reuse the existing directory of a deleted profile', async () => {
   const { profile } = await addWithDownload('Asha');
   await deleteProfile(profile, 'delete', getServices().files);
-  expect((await add('Asha')).directoryName).toBe('Asha (2)');
+  expect((await addNamedProfile('Asha')).directoryName).toBe('Asha (2)');
 });
 
 test('addProfile does not reuse the existing directory of a renamed profile', async () => {
   const { profile } = await addWithDownload('Asha');
   await renameProfile(profile, 'Asha Devi', getServices().downloads);
-  await add('Asha');
+  await addNamedProfile('Asha');
   expect(getProfiles().map((other) => other.directoryName)).toEqual([
     undefined,
     'Asha Devi',
@@ -77,7 +77,7 @@ test('deleteProfile rejects the default profile', async () => {
 });
 
 test('deleteProfile activates the default profile in place of the deleted one', async () => {
-  const profile = await add('Asha');
+  const profile = await addNamedProfile('Asha');
   await activateProfile(profile.id);
   await deleteProfile(profile, 'delete', getServices().files);
   expect(useSettingsStore.getState().settings.activeProfileId).toBe(INITIAL_PROFILE.id);

@@ -4,7 +4,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { showSheet, type CloseSheet } from '@/components/ui/showSheet';
 import { PDF_MIME, type SourceKind } from '@/domain/files';
@@ -12,6 +11,7 @@ import type { FileRecord } from '@/domain/records';
 import { useLibraryFiles } from '@/hooks/useLibraryFiles';
 
 import { FileRow } from './FileRow';
+import { SelectionMark } from './SelectionMark';
 
 export interface PickOptions {
   kinds: readonly SourceKind[];
@@ -20,14 +20,6 @@ export interface PickOptions {
 
 export function getRecordKind(record: Pick<FileRecord, 'mime'>): SourceKind {
   return record.mime === PDF_MIME ? 'pdf' : 'image';
-}
-
-export function SelectionMark({ isSelected }: { isSelected: boolean }) {
-  return isSelected ? (
-    <Icon name="check-circle" size={24} color="primary" />
-  ) : (
-    <Icon name="circle-outline" size={24} color="secondaryText" />
-  );
 }
 
 function LibraryPickerSheet({

@@ -14,7 +14,7 @@ import { getDownloadsDirectory, saveToDownloads } from '@/operations/saveResult'
 import { shareFiles } from '@/operations/shareFiles';
 
 import { chooseFileAction, type FileAction } from './chooseFileAction';
-import { nameFiles } from './describeFile';
+import { describeDownloadsPath, nameFiles } from './describeFile';
 import { getRecordKind } from './pickLibraryFiles';
 import { promptFileName } from './promptFileName';
 
@@ -49,7 +49,7 @@ export function useFileActions({ onDone }: { onDone?(): void } = {}) {
       }
       showSnackbar({
         message: t('library.downloaded', { name: nameFiles(t, saved) }),
-        detail: ['Downloads', ...directory].join(' / '),
+        detail: describeDownloadsPath(directory),
       });
     },
     async useInTool(records) {

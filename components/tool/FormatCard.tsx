@@ -5,9 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { JPEG_MIME, PDF_MIME, type OutputMime } from '@/domain/files';
-
-export const FORMAT_LABELS: Record<OutputMime, string> = { [PDF_MIME]: 'PDF', [JPEG_MIME]: 'JPG' };
+import { FORMAT_LABELS, JPEG_MIME, PDF_MIME, type OutputMime } from '@/domain/files';
 
 const FORMAT_CHOICES = ([PDF_MIME, JPEG_MIME] as const).map((value) => ({
   value,

@@ -6,12 +6,12 @@ import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 
-import { showFullScreenPreview, type PreviewOptions } from './showFullScreenPreview';
+import { showFullScreenPreview, type FullScreenPreviewOptions } from './showFullScreenPreview';
 
 const THUMBNAIL_SIDE_PX = 360;
 
 /** The pages of a file in a virtualised row. A tap opens that page full screen. */
-export function PageStrip({ result, original }: Omit<PreviewOptions, 'pageIndex'>) {
+export function PageStrip({ result, original }: Omit<FullScreenPreviewOptions, 'pageIndex'>) {
   const { t } = useTranslation();
   return (
     <FlatList

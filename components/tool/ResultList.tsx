@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { isOverLimit, type SizeLimit } from '@/domain/compressGoal';
+import { sumSizeBytes } from '@/domain/files';
 import { formatSize } from '@/domain/formatSize';
 
 import { showFullScreenPreview } from './showFullScreenPreview';
@@ -28,7 +29,7 @@ interface ResultListProps {
 export function ResultList({ actions, limit, children }: ResultListProps) {
   const { t } = useTranslation();
   const { results } = actions;
-  const totalBytes = results.reduce((sum, result) => sum + result.sizeBytes, 0);
+  const totalBytes = sumSizeBytes(results);
   const largestBytes = Math.max(...results.map((result) => result.sizeBytes));
   return (
     <FlatList

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeContent, getSourceFacts } from '@/components/files/describeFile';
+import { describeContent, summarizeSource } from '@/components/files/describeFile';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
@@ -69,7 +69,7 @@ function LimitBar({ sizeBytes, limit }: { sizeBytes: number; limit: SizeLimit })
 
 function describeChange(t: TFunction, result: ResultFile, original: Source): string[] {
   const savedPercent = Math.floor((1 - result.sizeBytes / original.sizeBytes) * 100);
-  const contentBefore = describeContent(t, getSourceFacts(original));
+  const contentBefore = describeContent(t, summarizeSource(original));
   const contentAfter = describeContent(t, result);
   const sizeChange = [t('result.was', { size: formatSize(original.sizeBytes) })];
   if (savedPercent > 0) sizeChange.push(t('result.smallerBy', { percent: savedPercent }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeFile, getSourceFacts } from '@/components/files/describeFile';
+import { describeFile, summarizeSource } from '@/components/files/describeFile';
 import { PageThumbnail } from '@/components/files/Thumbnail';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +18,7 @@ export function SourceRow({
       {...rowProps}
       isFileName
       title={source.name}
-      subtitle={describeFile(t, getSourceFacts(source))}
+      subtitle={describeFile(t, summarizeSource(source))}
       leading={<PageThumbnail file={source} />}
     />
   );

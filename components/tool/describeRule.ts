@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/constants/icons';
+import type { SizeLimit } from '@/domain/compressGoal';
 import { formatLimit } from '@/domain/formatSize';
 import type { PhotoRule, PhotoSize, PhotoSubject } from '@/domain/photoRule';
 
@@ -23,11 +24,15 @@ export function describeSize(t: TFunction, size: PhotoSize): string[] {
   }
 }
 
+/** "20 KB to 50 KB" or "Under 50 KB". */
+export function describeLimit(t: TFunction, { minKB, maxKB }: SizeLimit): string {
+  const maximum = formatLimit(maxKB);
+  return minKB
+    ? t('result.range', { minimum: formatLimit(minKB), maximum })
+    : t('photo.rule.under', { maximum });
+}
+
 /** Short phrases for the pixels, if the rule has any, and for the KB range. */
 export function describeRule(t: TFunction, { size, limit }: PhotoRule): string[] {
-  const maximum = formatLimit(limit.maxKB);
-  const range = limit.minKB
-    ? t('result.range', { minimum: formatLimit(limit.minKB), maximum })
-    : t('photo.rule.under', { maximum });
-  return [...describeSize(t, size), range];
+  return [...describeSize(t, size), describeLimit(t, limit)];
 }

@@ -5,8 +5,9 @@ import { showError } from '@/components/ui/showError';
 import { AppError, getErrorCode, throwIfAborted } from '@/domain/errors';
 import type { PickedFile, Source, SourceKind } from '@/domain/files';
 import { MAX_FILE_COUNT } from '@/domain/inputLimits';
-import type { OperationContext } from '@/operations/context';
+import { silenceProgress, type OperationContext } from '@/operations/context';
 import { importSource } from '@/operations/importSource';
+import { releaseFiles } from '@/services/pickers';
 
 /** Asks for the password until it opens `file`. Resolves to undefined when the user dismisses. */
 export async function importWithPassword(file: PickedFile, context: OperationContext) {
@@ -67,7 +68,7 @@ export async function importFiles(
       const item = { unit: 'file', number: index + 1, count: files.length } as const;
       context.onProgress({ stage: 'reading', fraction: index / files.length, item });
       try {
-        const source = await importFile(file, kinds, { ...context, onProgress: () => undefined });
+        const source = await importFile(file, kinds, silenceProgress(context));
         if (source) sources.push(source);
       } catch (error) {
         throwIfAborted(context.signal);
@@ -76,6 +77,6 @@ export async function importFiles(
     }
     return sources;
   } finally {
-    await Promise.allSettled(files.map((file) => pickers.releaseFile(file)));
+    await releaseFiles(files, pickers);
   }
 }

@@ -15,7 +15,7 @@ import { OVERLAYS, SPACING } from '@/constants/theme';
 import type { Source } from '@/domain/files';
 import type { PreviewFile } from '@/hooks/usePreview';
 
-export interface PreviewOptions {
+export interface FullScreenPreviewOptions {
   /** A result, or a source with its page count. */
   result: PreviewFile & { name: string; pageCount: number };
   /** An input with the same pages as `result`, to compare with. */
@@ -28,7 +28,7 @@ function FullScreenPreview({
   original,
   pageIndex,
   onClose,
-}: PreviewOptions & { onClose(): void }) {
+}: FullScreenPreviewOptions & { onClose(): void }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isVisible = useIsSheetVisible();
@@ -85,7 +85,7 @@ function FullScreenPreview({
   );
 }
 
-export function showFullScreenPreview(options: PreviewOptions): void {
+export function showFullScreenPreview(options: FullScreenPreviewOptions): void {
   void showSheet((close) => <FullScreenPreview {...options} onClose={() => close()} />);
 }
 

@@ -15,7 +15,7 @@ export const VIEWPORTS = {
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium(): string {
+function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = CHROMIUM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),

@@ -21,7 +21,7 @@ export function serializeFile(
   trailer: PDFDict,
 ): Uint8Array {
   const locations = new Map<PDFRef, PackedLocation | number>(packedLocations);
-  const chunks = [serialize(PDFHeader.forVersion(1, 7), '', '\n')];
+  const chunks = [serializeObject(PDFHeader.forVersion(1, 7), '', '\n')];
   let offset = chunks[0].length;
   for (const entry of entries) {
     const chunk = serializeEntry(entry);
@@ -39,16 +39,16 @@ export function serializeFile(
     if (typeof location === 'number') xref.addUncompressedEntry(ref, location);
     else xref.addCompressedEntry(ref, location.streamRef, location.index);
   }
-  const footer = serialize(PDFTrailer.forLastCrossRefSectionOffset(offset), '', '\n');
+  const footer = serializeObject(PDFTrailer.forLastCrossRefSectionOffset(offset), '', '\n');
   return concatBytes([...chunks, serializeEntry([xrefRef, xref]), footer]);
 }
 
 function serializeEntry([ref, object]: Entry): Uint8Array {
-  return serialize(object, `${ref.objectNumber} ${ref.generationNumber} obj\n`, '\nendobj\n');
+  return serializeObject(object, `${ref.objectNumber} ${ref.generationNumber} obj\n`, '\nendobj\n');
 }
 
 /** `prefix` and `suffix` are ASCII. */
-function serialize(
+function serializeObject(
   value: Pick<PDFObject, 'sizeInBytes' | 'copyBytesInto'>,
   prefix: string,
   suffix: string,

@@ -8,11 +8,11 @@ import { createErrorMessage, createJobServer } from './jobServer';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
-function send(message: PageMessage): void {
+function sendMessage(message: PageMessage): void {
   ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-const handleMessage = createJobServer(send);
+const handleMessage = createJobServer(sendMessage);
 
 // react-native-webview dispatches on `document`, not on `window`.
 document.addEventListener('message', (event) =>
@@ -29,6 +29,6 @@ Promise.all([
   initPdfium(pdfiumWasm.buffer),
   initJpegEncoder({ locateFile: () => jpegEncoderUrl }),
 ]).then(
-  () => send({ type: 'ready' }),
-  (error) => send(createErrorMessage(error)),
+  () => sendMessage({ type: 'ready' }),
+  (error) => sendMessage(createErrorMessage(error)),
 );

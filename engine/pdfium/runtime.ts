@@ -20,7 +20,7 @@ export function viewHeap(pointer: number, byteCount: number): Uint8Array {
   return getPdfium().pdfium.HEAPU8.subarray(pointer, pointer + byteCount);
 }
 
-export function allocateBuffer(byteCount: number): number {
+function allocateBuffer(byteCount: number): number {
   const pointer = getPdfium().pdfium.wasmExports.malloc(byteCount);
   if (!pointer) throw new AppError('engineCrashed', `malloc failed: byteCount is ${byteCount}`);
   return pointer;

@@ -1,18 +1,17 @@
 import type { TFunction } from 'i18next';
 
+import { getMonthName } from '@/components/files/describeAge';
 import { describeSize } from '@/components/tool/describeRule';
 import type { KitTemplate } from '@/constants/kitTemplates';
 import type { SizeLimit } from '@/domain/compressGoal';
-import { JPEG_MIME, PDF_MIME } from '@/domain/files';
+import { FORMAT_LABELS, JPEG_MIME } from '@/domain/files';
 import { formatLimit, formatSize } from '@/domain/formatSize';
 import type { SlotRule } from '@/domain/kit';
 import type { KitStatus } from '@/domain/kitStatus';
 import type { FileFacts, SlotProblem } from '@/domain/slotCheck';
 
-export const FORMAT_NAMES = { [JPEG_MIME]: 'JPG', [PDF_MIME]: 'PDF' };
-
 /** "20–50 KB", "500 KB–2 MB" or "Under 500 KB". */
-function describeLimit(t: TFunction, { minKB, maxKB }: SizeLimit): string {
+function describeLimitBriefly(t: TFunction, { minKB, maxKB }: SizeLimit): string {
   const maximum = formatLimit(maxKB);
   if (!minKB) return t('photo.rule.under', { maximum });
   return `${maximum.endsWith('KB') ? minKB : formatLimit(minKB)}–${maximum}`;
@@ -21,7 +20,7 @@ function describeLimit(t: TFunction, { minKB, maxKB }: SizeLimit): string {
 /** The pixels, or the type of a rule without pixels, and then the KB range. */
 export function describeSlotRule(t: TFunction, rule: SlotRule): string {
   const [pixels] = rule.mime === JPEG_MIME ? describeSize(t, rule.size) : [];
-  return `${pixels ?? FORMAT_NAMES[rule.mime]} · ${describeLimit(t, rule.limit)}`;
+  return `${pixels ?? FORMAT_LABELS[rule.mime]} · ${describeLimitBriefly(t, rule.limit)}`;
 }
 
 export function explainProblem(
@@ -31,7 +30,7 @@ export function explainProblem(
   rule: SlotRule,
 ): string {
   return t(`kits.problems.${problem}.long`, {
-    format: FORMAT_NAMES[rule.mime],
+    format: FORMAT_LABELS[rule.mime],
     size: formatSize(facts.sizeBytes),
     minimum: formatLimit(rule.limit.minKB ?? 0),
     maximum: formatLimit(rule.limit.maxKB),
@@ -48,5 +47,5 @@ export function describeProgress(t: TFunction, { slotStates, readyCount }: KitSt
 
 export function describeCheckDate(t: TFunction, { checkedIn }: KitTemplate): string {
   const [year, monthNumber] = checkedIn.split('-').map(Number);
-  return t('kits.checkedIn', { month: t('library.months').split(',')[monthNumber - 1], year });
+  return t('kits.checkedIn', { month: getMonthName(t, monthNumber - 1), year });
 }

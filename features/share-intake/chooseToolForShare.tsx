@@ -8,6 +8,7 @@ import type { PickedFile } from '@/domain/files';
 import type { ToolId } from '@/domain/records';
 import { inspectShare, type RejectedFile } from '@/operations/inspectShare';
 import type { Services } from '@/services';
+import { releaseFiles } from '@/services/pickers';
 import type { IncomingShare } from '@/services/sharing';
 
 import { describeRejections } from './describeRejections';
@@ -30,10 +31,6 @@ async function showRejections(rejected: RejectedFile[], { system }: Services): P
   });
 }
 
-function releaseFiles(files: PickedFile[], { pickers }: Services) {
-  return Promise.allSettled(files.map((file) => pickers.releaseFile(file)));
-}
-
 /**
  * Asks which tool opens the supported files of a share. The tool then owns the returned `files`;
  * every other temporary copy is released here.
@@ -51,7 +48,7 @@ export async function chooseToolForShare(
   const { accepted, rejected } = await inspectShare(share.files, services.files);
   void releaseFiles(
     rejected.map(({ file }) => file),
-    services,
+    services.pickers,
   );
   if (accepted.length === 0) {
     await showRejections(rejected, services);
@@ -63,6 +60,6 @@ export async function chooseToolForShare(
   const summary = <ShareSummary accepted={accepted} rejected={rejected} />;
   const toolId = await chooseTool(kinds, undefined, summary);
   if (toolId) return { toolId, files };
-  await releaseFiles(files, services);
+  await releaseFiles(files, services.pickers);
   return undefined;
 }

@@ -3,7 +3,7 @@ export const pdfTools = {
   groups: { pages: 'Pages', convert: 'Convert', mark: 'Mark', protect: 'Protect' },
   chooseAnother: 'Choose another PDF',
   pagesOver: 'Some pages can’t be made this small and stay readable. Go back to raise the limit.',
-  limit: { title: 'Size limit', none: 'None', under: 'Under {{maximum}}' },
+  limit: { title: 'Size limit', none: 'None' },
   merge: {
     hint: 'Joined from top to bottom. Drag or tap a file to move it.',
     needsMore: 'Add at least one more PDF or photo.',

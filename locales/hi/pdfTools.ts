@@ -5,7 +5,7 @@ export const pdfTools: typeof en.pdfTools = {
   groups: { pages: 'पेज', convert: 'फ़ॉर्मैट बदलें', mark: 'निशान लगाएँ', protect: 'सुरक्षा' },
   chooseAnother: 'दूसरी PDF चुनें',
   pagesOver: 'कुछ पेज इतने छोटे करने पर पढ़े नहीं जाएँगे। वापस जाकर सीमा बढ़ाएँ।',
-  limit: { title: 'साइज़ की सीमा', none: 'कोई नहीं', under: '{{maximum}} से कम' },
+  limit: { title: 'साइज़ की सीमा', none: 'कोई नहीं' },
   merge: {
     hint: 'ऊपर से नीचे के क्रम में जुड़ेंगी। क्रम बदलने के लिए खींचें या टैप करें।',
     needsMore: 'कम से कम एक और PDF या फ़ोटो चुनें।',

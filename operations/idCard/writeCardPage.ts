@@ -3,7 +3,7 @@ import type { SizeLimit } from '@/domain/compressGoal';
 import { PDF_MIME, type ImageSource, type OutputMime, type ResultFile } from '@/domain/files';
 import { POINTS_PER_INCH, type Size } from '@/domain/geometry';
 
-import { createJobUri, type OperationContext } from '../context';
+import { createJobUri, silenceProgress, type OperationContext } from '../context';
 import { encodeImageAtQuality, encodeImageToLimit } from '../image/encodeImage';
 import { withImage } from '../image/withImage';
 import { writePdf } from '../pdf/assemblePages';
@@ -54,7 +54,7 @@ async function writeCardJpeg(
   context: OperationContext,
 ): Promise<CardFile> {
   const { services, signal } = context;
-  const pdf = await writeCardPdf(sides, page, undefined, { ...context, onProgress: () => {} });
+  const pdf = await writeCardPdf(sides, page, undefined, silenceProgress(context));
   const uri = createJobUri(context, 'jpg');
   await services.engine.run(
     'renderPages',

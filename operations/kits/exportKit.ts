@@ -1,6 +1,7 @@
 import { zipSync } from 'fflate';
 
-import { buildDatedStem, getUniqueName, sanitizeFileStem } from '@/domain/fileNames';
+import { buildDatedStem, getUniqueLabel, sanitizeFileStem } from '@/domain/fileNames';
+import { sumSizeBytes } from '@/domain/files';
 import type { KitExport } from '@/domain/kitStatus';
 import type { Profile } from '@/domain/records';
 import type { Services } from '@/services';
@@ -39,7 +40,7 @@ export async function saveKitFiles(
   services: Services,
 ): Promise<string[]> {
   const parentDirectory = getDownloadsDirectory(profile);
-  const directoryName = await getUniqueName(buildDirectoryName(title, date), (candidate) =>
+  const directoryName = await getUniqueLabel(buildDirectoryName(title, date), (candidate) =>
     services.downloads.exists([...parentDirectory, candidate]),
   );
   const directory = [...parentDirectory, directoryName];
@@ -54,7 +55,7 @@ export function shareKitFiles(exports: KitExport[], target: ShareTarget, service
 }
 
 export function canShareAsZip(exports: KitExport[]): boolean {
-  return exports.reduce((sum, { record }) => sum + record.sizeBytes, 0) <= MAX_ZIP_BYTES;
+  return sumSizeBytes(exports.map(({ record }) => record)) <= MAX_ZIP_BYTES;
 }
 
 /** Shares one uncompressed archive. A chat app recompresses a JPEG, but not one in a ZIP. */

@@ -9,7 +9,7 @@ import { buildResultName, getPdfInput, listLossNotices } from './results';
 
 type EditJobName = 'stampImages' | 'stampPageNumbers' | 'lockPdf' | 'unlockPdf';
 
-export interface SignatureOptions {
+export interface SignOptions {
   /** A PNG with a transparent background. */
   imageUri: string;
   /** Each `rect` is in points of the displayed page, as `PdfSource.pageSizes` is. */
@@ -23,7 +23,7 @@ export interface WatermarkOptions extends WatermarkStyle {
 
 export function signPdf(
   source: PdfSource,
-  { imageUri, placements }: SignatureOptions,
+  { imageUri, placements }: SignOptions,
   context: OperationContext,
 ): Promise<ResultFile> {
   const stamps = placements.map(({ pageIndex, rect }) => ({

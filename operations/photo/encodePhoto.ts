@@ -7,7 +7,7 @@ import { DEFAULT_DPI, type PhotoRule } from '@/domain/photoRule';
 import { scaleProgress } from '@/domain/progress';
 import type { DecodedImage } from '@/services/images';
 
-import type { OperationContext } from '../context';
+import { silenceProgress, type OperationContext } from '../context';
 import { encodeImageToLimit } from '../image/encodeImage';
 import { withImage } from '../image/withImage';
 
@@ -27,7 +27,7 @@ export function encodePhoto(
 ): Promise<PhotoFile> {
   const options = { limit: rule.limit, canScale: false, dpi: rule.dpi ?? DEFAULT_DPI };
   const onProgress = scaleProgress(context.onProgress, PREPARED_PROGRESS, 1);
-  const silentContext = { ...context, onProgress: () => undefined };
+  const silentContext = silenceProgress(context);
   return withImage(pendingImage, async (image) => {
     let file = await encodeImageToLimit(image, options, { ...context, onProgress });
     for (const scale of SOFTENING_SCALES) {

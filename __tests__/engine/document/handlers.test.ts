@@ -26,7 +26,7 @@ function writeInput(bytes: Uint8Array): string {
   return url.href;
 }
 
-function inspect(bytes: Uint8Array, password?: string) {
+function inspectBytes(bytes: Uint8Array, password?: string) {
   return engine.run('inspectPdf', { input: { uri: writeInput(bytes), password } });
 }
 
@@ -43,7 +43,7 @@ describe('inspectPdf', () => {
     const pdf = await createTextPdf(2);
     pdf.getPage(1).setCropBox(10, 10, 200, 100);
     pdf.getPage(1).setRotation(degrees(90));
-    const { pageSizes } = await inspect(await pdf.save());
+    const { pageSizes } = await inspectBytes(await pdf.save());
     expect(pageSizes).toEqual([PAGE_SIZE, { width: 100, height: 200 }]);
   });
 
@@ -52,7 +52,7 @@ describe('inspectPdf', () => {
     async (isSigned) => {
       const pdf = await createTextPdf();
       addSignatureField(pdf, { isSigned });
-      expect(await inspect(await pdf.save())).toMatchObject({ isSigned });
+      expect(await inspectBytes(await pdf.save())).toMatchObject({ isSigned });
     },
   );
 
@@ -61,12 +61,12 @@ describe('inspectPdf', () => {
     ['abce', 'invalidPassword'],
   ])('inspectPdf rejects password %s with %s', async (password, code) => {
     const bytes = await encryptSample(await createTextPdf(), 'abcd');
-    await expect(inspect(bytes, password)).rejects.toMatchObject({ code });
+    await expect(inspectBytes(bytes, password)).rejects.toMatchObject({ code });
   });
 
   test('inspectPdf opens a file that has only an owner password', async () => {
     const bytes = await encryptSample(await createTextPdf(), '');
-    expect(await inspect(bytes)).toMatchObject({ isEncrypted: true });
+    expect(await inspectBytes(bytes)).toMatchObject({ isEncrypted: true });
   });
 
   test.each([0, 0.3, 0.9])(
@@ -74,18 +74,18 @@ describe('inspectPdf', () => {
     async (fraction) => {
       const bytes = await (await createTextPdf(3)).save({ useObjectStreams: false });
       const truncated = bytes.subarray(0, bytes.length * fraction);
-      await expect(inspect(truncated)).rejects.toMatchObject({ code: 'corruptFile' });
+      await expect(inspectBytes(truncated)).rejects.toMatchObject({ code: 'corruptFile' });
     },
   );
 
   test('inspectPdf accepts junk after the end of the file', async () => {
     const bytes = Buffer.concat([await (await createTextPdf()).save(), Buffer.alloc(5000)]);
-    expect((await inspect(bytes)).pageSizes).toHaveLength(1);
+    expect((await inspectBytes(bytes)).pageSizes).toHaveLength(1);
   });
 
   test('inspectPdf rejects more pages than the input limit', async () => {
     const bytes = await (await createTextPdf(MAX_PAGE_COUNT + 1)).save();
-    await expect(inspect(bytes)).rejects.toMatchObject({ code: 'tooManyPages' });
+    await expect(inspectBytes(bytes)).rejects.toMatchObject({ code: 'tooManyPages' });
   });
 });
 

@@ -25,7 +25,7 @@ async function writeSample() {
   return writeInput(pdf);
 }
 
-function unlock(bytes: Uint8Array, password?: string) {
+function unlockBytes(bytes: Uint8Array, password?: string) {
   const input = { uri: writeBytes(bytes), password };
   return readOutput((outputUri) => engine.run('unlockPdf', { input, outputUri }));
 }
@@ -93,17 +93,17 @@ describe('lockPdf', () => {
 
 describe('unlockPdf', () => {
   it('writes a file that opens without a password', async () => {
-    const unlocked = await unlock(await lock(await writeSample(), 'पासवर्ड'), 'पासवर्ड');
+    const unlocked = await unlockBytes(await lock(await writeSample(), 'पासवर्ड'), 'पासवर्ड');
     expect(await readPdf(unlocked)).toMatchObject({ texts: ['A 1'], title: 'SECRET title' });
   });
 
   it('restores the strings of a stream dictionary', async () => {
-    const unlocked = await unlock(await lock(await writeSample(), 'abcd'), 'abcd');
+    const unlocked = await unlockBytes(await lock(await writeSample(), 'abcd'), 'abcd');
     expect(await dumpObjects(unlocked)).toMatch(/SECRET note|534543524554206E6F7465/i);
   });
 
   it('leaves no password hash', async () => {
-    const unlocked = await unlock(await lock(await writeSample(), 'abcd'), 'abcd');
+    const unlocked = await unlockBytes(await lock(await writeSample(), 'abcd'), 'abcd');
     expect(await dumpObjects(unlocked)).not.toMatch(/\/UE|\/OE/);
   });
 
@@ -112,6 +112,6 @@ describe('unlockPdf', () => {
     [undefined, 'passwordRequired'],
   ])('rejects the password %s with %s', async (password, code) => {
     const locked = await lock(await writeSample(), 'abcd');
-    await expect(unlock(locked, password)).rejects.toMatchObject({ code });
+    await expect(unlockBytes(locked, password)).rejects.toMatchObject({ code });
   });
 });

@@ -1,6 +1,7 @@
 import type { PDFDocument } from 'pdf-lib';
 
 import type { ImageSource, PdfSource, ResultFile } from '@/domain/files';
+import { silenceProgress } from '@/operations/context';
 import { importSource } from '@/operations/importSource';
 
 import { setUpTestContext } from '../setUpTestContext';
@@ -12,7 +13,7 @@ export function setUpPdfOperations() {
   const importBytes = async (bytes: Uint8Array, name: string, password?: string) => {
     const context = getContext();
     const file = await context.services.createPickedFile(bytes, name);
-    return importSource(file, { ...context, onProgress: () => {} }, password);
+    return importSource(file, silenceProgress(context), password);
   };
   const readBytes = ({ uri }: { uri: string }) => getContext().services.files.readBytes(uri);
 

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { showMenu, type MenuOption } from '@/components/ui/dialogs';
 import { promptText } from '@/components/ui/promptText';
-import { parseNumber } from '@/domain/digits';
+import { parseInteger } from '@/domain/digits';
 import type { SourcePage } from '@/domain/sourcePages';
 
 import type { PageList } from './usePageList';
@@ -12,23 +12,18 @@ export type PageAction = MenuOption<() => void>;
 
 async function promptPosition(page: SourcePage, list: PageList) {
   const pageCount = list.pages.length;
-  const parseIndex = (text: string) => {
-    const parsed = parseNumber(text);
-    const index = parsed.ok ? parsed.value - 1 : -1;
-    return Number.isInteger(index) && index >= 0 && index < pageCount ? index : undefined;
-  };
   const text = await promptText({
     title: t('pageGrid.moveTo'),
     label: t('pageGrid.position', { total: pageCount }),
     submitLabel: t('pageGrid.move'),
     keyboardType: 'number-pad',
     validate: (typed) =>
-      parseIndex(typed) === undefined
-        ? t('pageGrid.positionInvalid', { total: pageCount })
-        : undefined,
+      parseInteger(typed, 1, pageCount)
+        ? undefined
+        : t('pageGrid.positionInvalid', { total: pageCount }),
   });
-  const index = parseIndex(text ?? '');
-  if (index !== undefined) list.movePage(page, index);
+  const pageNumber = text && parseInteger(text, 1, pageCount);
+  if (pageNumber) list.movePage(page, pageNumber - 1);
 }
 
 /** The button alternative to dragging `page`, after the tool's own `extraActions`. */

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 
 import { showSnackbar } from '@/components/ui/Snackbar';
-import { placePage, removePage, rotatePageClockwise } from '@/domain/pageList';
+import { insertPage, removePage, rotatePageClockwise } from '@/domain/pageList';
 import type { SourcePage } from '@/domain/sourcePages';
 
 export type PageList = ReturnType<typeof usePageList>;
@@ -14,7 +14,7 @@ export function usePageList(initialPages: SourcePage[] | (() => SourcePage[]) = 
     pages,
     setPages,
     movePage(page: SourcePage, toIndex: number) {
-      setPages((current) => placePage(current, page, toIndex));
+      setPages((current) => insertPage(current, page, toIndex));
     },
     rotatePage(page: SourcePage) {
       setPages((current) => rotatePageClockwise(current, page));
@@ -27,7 +27,7 @@ export function usePageList(initialPages: SourcePage[] | (() => SourcePage[]) = 
         message: t('pageGrid.deleted', { number: index + 1 }),
         action: {
           label: t('common.undo'),
-          onPress: () => setPages((current) => placePage(current, page, index)),
+          onPress: () => setPages((current) => insertPage(current, page, index)),
         },
       });
     },

@@ -11,6 +11,7 @@ import { useJobDirectory } from '@/hooks/useJobDirectory';
 import { useServices } from '@/hooks/useServices';
 import { createSilentContext } from '@/operations/context';
 import { compressBatch, importBatch, keepsSignature, type BatchEntry } from '@/operations/batch';
+import { releaseFiles } from '@/services/pickers';
 
 export type Batch = ReturnType<typeof useBatch>;
 
@@ -37,7 +38,7 @@ export function useBatch(files: PickedFile[], onClose: () => void) {
   useEffect(() => {
     void startImport();
     // A protected file is read again after its password is entered, so release them all last.
-    return () => void Promise.allSettled(files.map((file) => services.pickers.releaseFile(file)));
+    return () => void releaseFiles(files, services.pickers);
   }, [files, services]);
 
   function updateEntry(entry: BatchEntry) {

@@ -13,7 +13,7 @@ import { cropSource } from '@/operations/photo/cropSource';
 /** The width of the Large layout at about 300 DPI. */
 const MAX_SIDE_PX = 2400;
 
-export const SIDE_NAMES = ['front', 'back'] as const;
+const SIDE_NAMES = ['front', 'back'] as const;
 export type SideName = (typeof SIDE_NAMES)[number];
 
 /** The aspect ratio of the crop frame. A document that is no standard card has a free one. */

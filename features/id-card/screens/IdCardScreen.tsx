@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { BackStep } from '@/components/tool/BackStep';
 import { confirmSignatureLoss } from '@/components/tool/confirmSignatureLoss';
-import { FORMAT_LABELS, FormatCard } from '@/components/tool/FormatCard';
+import { FormatCard } from '@/components/tool/FormatCard';
 import { OptionalLimitFields } from '@/components/tool/LimitFields';
 import { ResultView } from '@/components/tool/ResultView';
 import { OptionsScreen, ToolFlow } from '@/components/tool/ToolFlow';
 import type { CardLayout } from '@/domain/cardLayout';
 import { buildFileName } from '@/domain/fileNames';
-import { PDF_MIME, type OutputMime } from '@/domain/files';
+import { FORMAT_LABELS, PDF_MIME, type OutputMime } from '@/domain/files';
 import { useLimitForm } from '@/hooks/useLimitForm';
 import { writeCardPage } from '@/operations/idCard/writeCardPage';
 import { listLossNotices } from '@/operations/pdf/results';

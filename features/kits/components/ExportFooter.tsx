@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { describeDownloadsPath } from '@/components/files/describeFile';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -46,7 +47,7 @@ export function ExportFooter({ title, exports }: { title: string; exports: KitEx
         <Notice
           tone="success"
           title={t('kits.saved')}
-          message={['Downloads', ...savedDirectory].join(' / ')}
+          message={describeDownloadsPath(savedDirectory)}
         />
       )}
       <Row gap="sm">

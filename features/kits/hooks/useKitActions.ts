@@ -5,8 +5,6 @@ import { attachFiles, deleteKit, detachFile, updateKit } from '@/operations/kits
 
 import { chooseKitAction, confirmKitDeletion, promptKitNote, promptKitTitle } from '../kitDialogs';
 
-export type KitActions = ReturnType<typeof useKitActions>;
-
 /** Rename, delete, the note and the attachments of one kit. */
 export function useKitActions(kit: FormKit, onDeleted?: () => void) {
   const { runExclusively } = useExclusiveAction<'edit'>();
@@ -27,7 +25,7 @@ export function useKitActions(kit: FormKit, onDeleted?: () => void) {
     if (note !== undefined) await updateKit(kit.id, () => ({ note }));
   }
 
-  async function attach() {
+  async function chooseAttachments() {
     const records = await pickLibraryFiles({ kinds: ['image', 'pdf'], multiple: true });
     if (records)
       await attachFiles(
@@ -39,7 +37,7 @@ export function useKitActions(kit: FormKit, onDeleted?: () => void) {
   return {
     showOptions: () => runExclusively('edit', showOptions),
     editNote: () => runExclusively('edit', editNote),
-    attach: () => runExclusively('edit', attach),
+    attach: () => runExclusively('edit', chooseAttachments),
     detach: (fileId: string) => runExclusively('edit', () => detachFile(kit.id, fileId)),
   };
 }

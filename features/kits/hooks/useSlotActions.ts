@@ -29,7 +29,7 @@ export function useSlotActions(kit: FormKit) {
   const services = useServices();
   const navigation = useAppNavigation();
   const libraryFiles = useLibraryFiles();
-  const { job: fixJob, fix } = useSlotFix(kit);
+  const { job: fixJob, fixSlot } = useSlotFix(kit);
   const { runExclusively } = useExclusiveAction<'slot'>();
   const getReference = (slot: Slot) => ({ kitId: kit.id, slotId: slot.id });
 
@@ -84,7 +84,7 @@ export function useSlotActions(kit: FormKit) {
       case 'recheck':
         return record && inspectRecord(record, services);
       case 'fix':
-        return record && fix(slot, record);
+        return record && fixSlot(slot, record);
     }
   }
 

@@ -68,7 +68,7 @@ export function useSlotFix(kit: FormKit) {
     navigation.push(toolId, { ...createSlotParams(kit, slot), files: [file] });
   }
 
-  async function fix(slot: Slot, record: FileRecord) {
+  async function fixSlot(slot: Slot, record: FileRecord) {
     const outcome = await job.run((context) =>
       runFix(slot, record, context).catch((error: unknown) => {
         if (!context.signal.aborted) void showError(getErrorCode(error), system);
@@ -87,5 +87,5 @@ export function useSlotFix(kit: FormKit) {
     }
   }
 
-  return { job, fix };
+  return { job, fixSlot };
 }

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
-import { JPEG_MIME, PDF_MIME } from '@/domain/files';
+import { FORMAT_LABELS, JPEG_MIME, PDF_MIME } from '@/domain/files';
 import { MAX_PORTAL_STEM_LENGTH, MAX_SLOT_LABEL_LENGTH } from '@/domain/kit';
 import { PHOTO_SUBJECTS } from '@/domain/photoRule';
 import { suggestFileName } from '@/domain/slotDraft';
@@ -20,13 +20,12 @@ import { insertSlot, updateSlot } from '@/operations/kits/editKit';
 import { createId } from '@/services/createId';
 
 import { PixelFields } from '../components/PixelFields';
-import { FORMAT_NAMES } from '../describeKit';
 import { useKit } from '../hooks/useKit';
 import { useSlotForm } from '../hooks/useSlotForm';
 
 const TYPE_CHOICES = ([JPEG_MIME, PDF_MIME] as const).map((value) => ({
   value,
-  label: FORMAT_NAMES[value],
+  label: FORMAT_LABELS[value],
 }));
 
 /** Edits the label and the rule of a slot, or adds a slot when the route has no `slotId`. */

@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
-import { JPEG_MIME, PDF_MIME, type OutputMime } from '@/domain/files';
+import { FORMAT_LABELS, JPEG_MIME, PDF_MIME, type OutputMime } from '@/domain/files';
 import { createNameMatcher } from '@/domain/nameSearch';
 import { useLibraryFiles } from '@/hooks/useLibraryFiles';
 import { useProfiles } from '@/hooks/useProfiles';
@@ -61,8 +61,8 @@ function ProfileLibrary() {
             label={t('library.filter')}
             choices={[
               { value: 'all', label: t('library.all') },
-              { value: PDF_MIME, label: 'PDF', icon: 'file-pdf-box' },
-              { value: JPEG_MIME, label: 'JPG', icon: 'image-outline' },
+              { value: PDF_MIME, label: FORMAT_LABELS[PDF_MIME], icon: 'file-pdf-box' },
+              { value: JPEG_MIME, label: FORMAT_LABELS[JPEG_MIME], icon: 'image-outline' },
             ]}
             value={mime}
             onChange={setMime}

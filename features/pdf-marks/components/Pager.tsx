@@ -6,8 +6,7 @@ import { promptText } from '@/components/ui/promptText';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-
-import { parseInteger } from '../parseInteger';
+import { parseInteger } from '@/domain/digits';
 
 interface PagerProps {
   pageIndex: number;

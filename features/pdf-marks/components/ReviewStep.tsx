@@ -22,7 +22,7 @@ interface ReviewStepProps {
 /** The pages as they will be saved. Paging here does not move the signature. */
 export function ReviewStep({ placement, onRun, onBack }: ReviewStepProps) {
   const { t } = useTranslation();
-  const { pdf, imageUri, isOnEveryPage, signedPageIndices } = placement;
+  const { pdf, imageUri, isOnEveryPage, signedPageIndexes } = placement;
   const [pageIndex, setPageIndex] = useState(placement.pageIndex);
   const pageCount = pdf.pageSizes.length;
   useBackStep(onBack);
@@ -33,7 +33,7 @@ export function ReviewStep({ placement, onRun, onBack }: ReviewStepProps) {
         pageIndex={pageIndex}
         onPageChange={setPageIndex}
         renderOverlay={(viewport) =>
-          signedPageIndices.includes(pageIndex) && (
+          signedPageIndexes.includes(pageIndex) && (
             <View testID="stamp" style={getOverlayStyle(placement.getRect(pageIndex), viewport)}>
               <StampImage uri={imageUri} />
             </View>

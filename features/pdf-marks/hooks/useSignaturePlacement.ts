@@ -27,6 +27,6 @@ export function useSignaturePlacement(
     setIsOnEveryPage,
     getRect: (index: number) => getSignatureRect(anchor, pdf.pageSizes[index], image),
     setRect: (rect: Rect) => setAnchor(getSignatureAnchor(rect, pdf.pageSizes[pageIndex])),
-    signedPageIndices: isOnEveryPage ? [...pdf.pageSizes.keys()] : [pageIndex],
+    signedPageIndexes: isOnEveryPage ? [...pdf.pageSizes.keys()] : [pageIndex],
   };
 }

@@ -8,6 +8,7 @@ import { ChipGroup } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { parseInteger } from '@/domain/digits';
 import type { PdfSource } from '@/domain/files';
 import {
   DEFAULT_PAGE_NUMBER_OPTIONS as DEFAULTS,
@@ -19,7 +20,6 @@ import { addPageNumbers } from '@/operations/pdf/editTools';
 import { PageNumberOverlay } from '../components/PageNumberOverlay';
 import { PositionPicker } from '../components/PositionPicker';
 import { PreviewOptions } from '../components/PreviewOptions';
-import { parseInteger } from '../parseInteger';
 
 const MIN_FIRST_NUMBER = 0;
 const MAX_FIRST_NUMBER = 99_999;

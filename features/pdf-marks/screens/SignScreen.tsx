@@ -34,8 +34,8 @@ export function SignScreen() {
     );
   }
 
-  function runSign({ pdf, imageUri, signedPageIndices, getRect }: SignaturePlacement) {
-    const placements = signedPageIndices.map((pageIndex) => ({
+  function runSign({ pdf, imageUri, signedPageIndexes, getRect }: SignaturePlacement) {
+    const placements = signedPageIndexes.map((pageIndex) => ({
       pageIndex,
       rect: getRect(pageIndex),
     }));

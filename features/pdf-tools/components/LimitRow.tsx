@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeLimit } from '@/components/tool/describeRule';
 import { OptionalLimitFields } from '@/components/tool/LimitFields';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
@@ -9,7 +10,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { showSheet, type CloseSheet } from '@/components/ui/showSheet';
 import { TOOLS } from '@/constants/tools';
 import type { SizeLimit } from '@/domain/compressGoal';
-import { formatLimit } from '@/domain/formatSize';
 import { useLimitForm } from '@/hooks/useLimitForm';
 
 interface LimitChoice {
@@ -55,20 +55,13 @@ export function LimitRow({
     if (choice) onChange(choice.limit);
   }
 
-  function describeLimit({ minKB, maxKB }: SizeLimit) {
-    const maximum = formatLimit(maxKB);
-    return minKB
-      ? t('result.range', { minimum: formatLimit(minKB), maximum })
-      : t('pdfTools.limit.under', { maximum });
-  }
-
   return (
     <ListRow
       hasChevron
       title={t('pdfTools.limit.title')}
       subtitle={limit ? undefined : t('pdfTools.limit.none')}
       leading={<IconTile name={TOOLS.compress.icon} size={44} />}
-      accessory={limit && <Pill label={describeLimit(limit)} />}
+      accessory={limit && <Pill label={describeLimit(t, limit)} />}
       onPress={editLimit}
     />
   );

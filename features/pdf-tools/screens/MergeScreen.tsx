@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getSourceFacts } from '@/components/files/describeFile';
+import { summarizeSource } from '@/components/files/describeFile';
 import { OptionalLimitFields } from '@/components/tool/LimitFields';
 import { PdfToolFlow } from '@/components/tool/PdfToolFlow';
 import { OptionsScreen } from '@/components/tool/ToolFlow';
@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { showSnackbar } from '@/components/ui/Snackbar';
 import { Text } from '@/components/ui/Text';
-import type { Source } from '@/domain/files';
+import { sumSizeBytes, type Source } from '@/domain/files';
 import { formatSize } from '@/domain/formatSize';
 import { useLimitForm } from '@/hooks/useLimitForm';
 import { mergeSources } from '@/operations/pdf/pageTools';
@@ -20,8 +20,8 @@ const MIN_SOURCE_COUNT = 2;
 
 function MergeSummary({ sources }: { sources: Source[] }) {
   const { t } = useTranslation();
-  const pageCount = sources.reduce((sum, source) => sum + getSourceFacts(source).pageCount, 0);
-  const totalBytes = sources.reduce((sum, source) => sum + source.sizeBytes, 0);
+  const pageCount = sources.reduce((sum, source) => sum + summarizeSource(source).pageCount, 0);
+  const totalBytes = sumSizeBytes(sources);
   const totals = [
     t('common.fileCount', { count: sources.length }),
     t('common.pageCount', { count: pageCount }),
@@ -46,7 +46,7 @@ export function MergeScreen() {
   const limitForm = useLimitForm(tool.route.limit);
   const canMerge = sources.length >= MIN_SOURCE_COUNT;
 
-  function placeSource(source: Source, index: number) {
+  function insertSource(source: Source, index: number) {
     setSources((current) => {
       const others = current.filter((other) => other !== source);
       return [...others.slice(0, index), source, ...others.slice(index)];
@@ -58,7 +58,7 @@ export function MergeScreen() {
     setSources((current) => current.filter((other) => other !== source));
     showSnackbar({
       message: t('pdfTools.merge.removed'),
-      action: { label: t('common.undo'), onPress: () => placeSource(source, index) },
+      action: { label: t('common.undo'), onPress: () => insertSource(source, index) },
     });
   }
 
@@ -73,7 +73,7 @@ export function MergeScreen() {
       <OptionsScreen isScrollable={false} isRunDisabled={!canMerge} onRun={runMerge}>
         <SourceList
           sources={sources}
-          onMove={placeSource}
+          onMove={insertSource}
           onRemove={removeSource}
           header={<MergeSummary sources={sources} />}
           footer={

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSourceFacts } from '@/components/files/describeFile';
+import { summarizeSource } from '@/components/files/describeFile';
 import { PageViewer } from '@/components/files/PageViewer';
 import { importWithPassword } from '@/components/tool/importFiles';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +19,7 @@ export function LockedPdf({ file }: { file: PickedFile }) {
   useEffect(() => onMount(), []);
 
   if (state.status === 'done' && state.result) {
-    return <PageViewer file={state.result} pageCount={getSourceFacts(state.result).pageCount} />;
+    return <PageViewer file={state.result} pageCount={summarizeSource(state.result).pageCount} />;
   }
   return (
     <EmptyState
