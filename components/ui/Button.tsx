@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from './Text';
 
 const VARIANTS = {
   primary: { foreground: 'white', background: 'selected' },
@@ -54,6 +54,7 @@ export function Button(props: ButtonProps) {
         variant={isPrimary ? 'title' : 'label'}
         color={foreground}
         centered
+        maxFontSizeMultiplier={fill ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, OVERLAYS, RADII, SPACING, THEMES } from '@/constants/theme';
 import { getSourcePageSize, type Crop } from '@/domain/crop';
 import type { Source } from '@/domain/files';
@@ -87,7 +87,13 @@ export function Cropper(props: CropperProps) {
               <CropButtons rect={crop.rect} isLocked={isLocked} onChange={changeRect} />
             )}
             <Row gap="sm" style={styles.hintBar}>
-              <Text variant="tag" color="white" numberOfLines={2} style={styles.hint}>
+              <Text
+                variant="tag"
+                color="white"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                style={styles.hint}
+              >
                 {hint ?? t(isLocked ? 'cropper.lockedHint' : 'cropper.freeHint')}
               </Text>
               <IconButton
