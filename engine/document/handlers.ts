@@ -1,6 +1,5 @@
 import { compressPdf } from '../compress/compressPdf';
 import type { JobHandlers } from '../jobContext';
-import { encodeJpeg } from '../jpeg/encodeJpeg';
 import { getPageSize, getPageSizes, isDocumentSigned, withDocument } from '../pdfium/document';
 import { getRenderSize, renderPage } from '../pdfium/render';
 import type { DocumentJobs, RenderedPage } from '../protocol/documentJobs';
@@ -34,7 +33,7 @@ export const documentHandlers: JobHandlers<keyof DocumentJobs> = {
       });
       await context.yieldControl();
       const sizePx = getRenderSize(getPageSize(document, pageIndex), dpi, maxSidePx);
-      const jpeg = await encodeJpeg(renderPage(document, pageIndex, sizePx), { quality });
+      const jpeg = await context.encodeFastJpeg(renderPage(document, pageIndex, sizePx), quality);
       await context.writeFile(outputUri, jpeg);
       renderedPages.push({ ...sizePx, sizeBytes: jpeg.length });
     }

@@ -1,4 +1,8 @@
+import { decodeFromBase64DataUri } from 'pdf-lib';
+
 import { AppError } from '@/domain/errors';
+
+import type { RgbaImage } from '../rgbaImage';
 
 /** `fetch` rejects file:// URIs. XMLHttpRequest reads them, with status 0. */
 export function readUri(uri: string): Promise<Uint8Array> {
@@ -22,6 +26,23 @@ export function encodeBase64(bytes: Uint8Array): Promise<string> {
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(new Blob([bytes.slice()]));
   });
+}
+
+/** The browser's native encoder. `toBlob` would wait for idle time, which a hidden page may lack. */
+export async function encodeCanvasJpeg(
+  { data, width, height }: RgbaImage,
+  quality: number,
+): Promise<Uint8Array> {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  // `willReadFrequently` keeps the pixels out of GPU memory.
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true })!;
+  const imageData = context.createImageData(width, height);
+  imageData.data.set(data);
+  context.putImageData(imageData, 0, 0);
+  const dataUrl = canvas.toDataURL('image/jpeg', quality / 100);
+  // Frees the pixels now, instead of at the next garbage collection.
+  canvas.width = 0;
+  return decodeFromBase64DataUri(dataUrl);
 }
 
 /** A hidden page throttles timers, but not MessageChannel. */

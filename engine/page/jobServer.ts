@@ -3,7 +3,7 @@ import { AppError, getErrorCode } from '@/domain/errors';
 import type { JobContext } from '../jobContext';
 import type { HostMessage, PageMessage } from '../protocol/messages';
 import { runJob } from '../runJob';
-import { encodeBase64, readUri, waitForNextTask } from './browserIo';
+import { encodeBase64, encodeCanvasJpeg, readUri, waitForNextTask } from './browserIo';
 
 /** 512 KB as base64. */
 const CHUNK_BYTES = 384 * 1024;
@@ -27,6 +27,7 @@ export function createJobServer(send: (message: PageMessage) => void) {
 
   const context: JobContext = {
     readFile: readUri,
+    encodeFastJpeg: encodeCanvasJpeg,
     async writeFile(uri, bytes) {
       let offset = 0;
       do {

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { AppError, throwIfAborted } from '@/domain/errors';
 import type { JobContext } from '@/engine/jobContext';
-import { initJpegEncoder } from '@/engine/jpeg/encodeJpeg';
+import { encodeJpeg, initJpegEncoder } from '@/engine/jpeg/encodeJpeg';
 import { initPdfium } from '@/engine/pdfium/runtime';
 import { runJob } from '@/engine/runJob';
 import type { EngineRunOptions, EngineService } from '@/services/engine';
@@ -44,6 +44,7 @@ export function createNodeJobContext({ signal, onProgress }: EngineRunOptions = 
       await mkdir(path.dirname(filePath), { recursive: true });
       await writeFile(filePath, bytes);
     },
+    encodeFastJpeg: (image, quality) => encodeJpeg(image, { quality }),
     reportProgress: (progress) => onProgress?.(progress),
     async yieldControl() {
       await setImmediate();
