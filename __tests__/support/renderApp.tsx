@@ -9,6 +9,9 @@ import type { StackParamList } from '@/constants/routes';
 import type { Services } from '@/services';
 import { loadSettings, updateSettings } from '@/stores/settings';
 
+/** The tab navigator updates its state this long after a transition ends. */
+const TAB_TRANSITION_DELAY_MS = 32;
+
 let mockEngine: Services['engine'];
 
 // The screens use the test's in-process engine, instead of one in a WebView.
@@ -29,6 +32,15 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => AsyncStorage.clear());
 afterEach(() => act(dismissSnackbar));
 
+/** A pushed screen starts its transition in the next frame. */
+async function waitForStackTransition(): Promise<void> {
+  await act(() => new Promise(requestAnimationFrame));
+}
+
+async function waitForTabTransition(): Promise<void> {
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_DELAY_MS)));
+}
+
 /** Renders the whole app past its first run, and waits for Home. */
 export async function renderApp(services: Services): Promise<void> {
   mockEngine = services.engine;
@@ -36,6 +48,7 @@ export async function renderApp(services: Services): Promise<void> {
   await updateSettings({});
   await render(<App services={services} />);
   await screen.findByText('Your files never leave this phone');
+  await waitForTabTransition();
 }
 
 export async function openScreen<Name extends keyof StackParamList>(
@@ -43,12 +56,14 @@ export async function openScreen<Name extends keyof StackParamList>(
   params?: StackParamList[Name],
 ): Promise<void> {
   await act(() => navigationRef.dispatch(StackActions.push(name, params)));
+  await waitForStackTransition();
 }
 
 /** Presses the last matching button, which is the one in the top sheet or screen. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const buttons = await screen.findAllByRole('button', { name });
   await userEvent.press(buttons[buttons.length - 1]);
+  await waitForStackTransition();
 }
 
 export async function pressBack(): Promise<void> {
