@@ -10,8 +10,8 @@ import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import type { TabParamList } from '@/constants/routes';
-import { DOCK, MIN_TOUCH_SIZE, RADII, SPRINGS } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { DOCK, MIN_TOUCH_SIZE, RADII, SPACING, SPRINGS } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 type TabName = keyof TabParamList;
 
@@ -70,30 +70,42 @@ function DockTab({
 /** The tab bar: two floating capsules. Screens clear it with `useBottomClearance`. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   const activeName = state.routes[state.index].name;
   return (
-    <View
-      role="tablist"
-      pointerEvents="box-none"
-      style={[styles.dock, { bottom: insets.bottom + DOCK.margin }]}
-    >
-      {CAPSULES.map((names) => (
-        <View key={names[0]} style={styles.capsule}>
-          {names.map((name) => (
-            <DockTab
-              key={name}
-              name={name}
-              isActive={name === activeName}
-              onPress={() => navigation.navigate(name)}
-            />
-          ))}
-        </View>
-      ))}
-    </View>
+    <>
+      {/* Fades out the content that scrolls between and below the capsules. */}
+      <Gradient
+        pointerEvents="none"
+        colors={[`${background}00`, `${background}F2`, background]}
+        locations={[0, 0.35, 1]}
+        end={{ x: 0, y: 1 }}
+        style={[styles.fade, { height: insets.bottom + DOCK.margin + DOCK.height + SPACING.md }]}
+      />
+      <View
+        role="tablist"
+        pointerEvents="box-none"
+        style={[styles.dock, { bottom: insets.bottom + DOCK.margin }]}
+      >
+        {CAPSULES.map((names) => (
+          <View key={names[0]} style={styles.capsule}>
+            {names.map((name) => (
+              <DockTab
+                key={name}
+                name={name}
+                isActive={name === activeName}
+                onPress={() => navigation.navigate(name)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   dock: {
     position: 'absolute',
     left: DOCK.margin,

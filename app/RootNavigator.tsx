@@ -1,12 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import {
   CardStyleInterpolators,
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
+import { useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { dismissActionSnackbar } from '@/components/ui/Snackbar';
 import { SCREEN_TRANSITION_MS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -39,12 +46,22 @@ export function RootNavigator({ onReady }: { onReady(): void }) {
     cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
     transitionSpec: { open: SLIDE, close: SLIDE },
   };
+  const routeCount = useRef(1);
+
+  // A closing screen may leave its Undo to the screen below, as the viewer does after a delete.
+  function dismissSnackbarOnPush(state?: NavigationState) {
+    const nextRouteCount = state?.routes.length ?? 1;
+    if (nextRouteCount > routeCount.current) dismissActionSnackbar();
+    routeCount.current = nextRouteCount;
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
       onReady={onReady}
+      onStateChange={dismissSnackbarOnPush}
     >
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="tabs" component={TabNavigator} />

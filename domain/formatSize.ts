@@ -22,11 +22,11 @@ export function formatSize(sizeBytes: number, limitKB = Infinity): string {
   return isMB ? `${roundedMB} MB` : `${roundedKB} KB`;
 }
 
-/** Formats a limit without rounding it: "50 KB", "1.5 MB", "1500 KB". */
+/** Formats a limit without rounding it: "50 KB", "1.5 MB", "1500 KB". The space does not break. */
 export function formatLimit(limitKB: number): string {
   const limitMB = limitKB / KB_PER_MB;
   const isMB = limitMB >= 1 && roundDecimals(limitMB) === limitMB;
-  return isMB ? `${limitMB} MB` : `${roundDecimals(limitKB)} KB`;
+  return isMB ? `${limitMB}\u00A0MB` : `${roundDecimals(limitKB)}\u00A0KB`;
 }
 
 function roundDecimals(value: number): number {

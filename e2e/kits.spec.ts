@@ -118,7 +118,6 @@ test('a PDF that is over its limit reaches the slot after pages are removed', as
   await tapButton(page, 'Add Marks');
   await tapButton(page, /^Document/);
   await phone.answerPicker([await createTextPdfFile('dense.pdf', { pageCount: 6, isDense: true })]);
-  await tapButton(page, 'Run');
   await tapButton(page, /Remove some pages/, JOB_TIMEOUT);
   for (let count = 0; count < 3; count++) await tapButton(page, 'Delete page 2');
   await tapButton(page, 'Run');

@@ -211,7 +211,7 @@ test('an unsaved Merge result goes into Lock and needs its password', async ({
   await openPdfTool({ page, phone, t }, 'merge', [pdf, pdf]);
   await tapButton(page, 'Run');
   await tapButton(page, /Use in a tool/);
-  await tapButton(page, /Add password/);
+  await tapButton(page, 'Lock');
   await page.getByLabel('New password').fill('abcd');
   await page.getByLabel('Type it again').fill('abcd');
   const [saved] = await runAndSave(page, phone);

@@ -1,12 +1,8 @@
 import { t } from 'i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/ui/Icon';
+import { IconGrid } from '@/components/ui/IconGrid';
 import { Sheet } from '@/components/ui/Sheet';
 import { showSheet } from '@/components/ui/showSheet';
-import { SpringPressable } from '@/components/ui/SpringPressable';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
 import { formatSize } from '@/domain/formatSize';
 import type { FileRecord } from '@/domain/records';
 
@@ -28,35 +24,12 @@ export function chooseFileAction(records: FileRecord[]): Promise<FileAction | un
   const isSingle = records.length === 1;
   const totalBytes = records.reduce((sum, record) => sum + record.sizeBytes, 0);
   const subtitle = isSingle ? describeFile(t, records[0]) : formatSize(totalBytes);
-  const actions = FILE_ACTIONS.filter(({ action }) => isSingle || action !== 'rename');
+  const options = FILE_ACTIONS.filter(({ action }) => isSingle || action !== 'rename').map(
+    ({ action, icon, tone, label }) => ({ value: action, icon, tone, title: t(label) }),
+  );
   return showSheet((close) => (
     <Sheet title={nameFiles(t, records)} subtitle={subtitle} onDismiss={close}>
-      <View style={styles.grid}>
-        {actions.map(({ action, icon, tone, label }) => (
-          <SpringPressable
-            key={action}
-            aria-label={t(label)}
-            onPress={() => close(action)}
-            style={styles.cell}
-          >
-            <IconTile name={icon} tone={tone} size={52} />
-            <Text variant="tag" color={tone === 'error' ? 'error' : 'text'} centered>
-              {t(label)}
-            </Text>
-          </SpringPressable>
-        ))}
-      </View>
+      <IconGrid options={options} columnCount={3} iconSize={52} onSelect={close} />
     </Sheet>
   ));
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  cell: {
-    width: '33.33%',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.sm,
-  },
-});

@@ -17,19 +17,17 @@ interface OverLimitCardProps {
   /** The uncompressed input, which gives the next tool better pages to start from. */
   original?: { uri: string; name: string };
   limit: SizeLimit;
-  onChangeLimit(): void;
+  /** Returns to the tool's options. */
+  onBack(): void;
 }
 
-export function OverLimitCard({
-  result,
-  original = result,
-  limit,
-  onChangeLimit,
-}: OverLimitCardProps) {
+export function OverLimitCard({ result, original = result, limit, onBack }: OverLimitCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { toolId } = useToolRoute();
   const slotParams = useSlotParams();
+  // A kit slot's rule and a photo's size each fix the limit.
+  const isLimitFixed = slotParams.kitSlot !== undefined || toolId === 'photo';
   const fittingPageCount = Math.floor(
     (result.pageCount * limit.maxKB * BYTES_PER_KB) / result.sizeBytes,
   );
@@ -37,7 +35,7 @@ export function OverLimitCard({
 
   function removePages() {
     // Organize's own options still hold the uncompressed pages and the edits so far.
-    if (toolId === 'organize') onChangeLimit();
+    if (toolId === 'organize') onBack();
     else navigation.push('organize', params);
   }
 
@@ -74,10 +72,12 @@ export function OverLimitCard({
         )}
         <ListRow
           hasChevron
-          title={t('result.over.changeLimit')}
-          subtitle={t('result.over.changeLimitHint')}
-          leading={<IconTile name="tune-variant" accent={ACCENTS.green} />}
-          onPress={onChangeLimit}
+          title={t(isLimitFixed ? 'common.goBack' : 'result.over.changeLimit')}
+          subtitle={t(isLimitFixed ? 'result.over.goBackHint' : 'result.over.changeLimitHint')}
+          leading={
+            <IconTile name={isLimitFixed ? 'arrow-left' : 'tune-variant'} accent={ACCENTS.green} />
+          }
+          onPress={onBack}
         />
       </Column>
     </Card>

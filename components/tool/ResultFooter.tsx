@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ShareButtons } from '@/components/files/ShareButtons';
+import { SavingForRow } from '@/components/profiles/SavingForRow';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useFinishTool } from '@/hooks/useFinishTool';
 import { useProfiles } from '@/hooks/useProfiles';
 
@@ -30,7 +33,7 @@ function SaveProgress({
 export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOver: boolean }) {
   const { t } = useTranslation();
   const finishTool = useFinishTool();
-  const { profiles, activeProfile, getProfileName } = useProfiles();
+  const { profiles } = useProfiles();
   const { results, savedCount, isSaved, busyAction } = actions;
   if (busyAction === 'save' && results.length > 1) return <SaveProgress actions={actions} />;
   const saveLabel = isOver ? t('result.saveAnyway') : t('result.save', { count: results.length });
@@ -59,10 +62,10 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
           {t('result.savedCount', { saved: savedCount, total: results.length })}
         </Text>
       )}
-      {!isSaved && profiles.length > 1 && (
-        <Text variant="caption" color="secondaryText" centered numberOfLines={1}>
-          {t('result.savingFor', { name: getProfileName(activeProfile) })}
-        </Text>
+      {actions.canChangeProfile && profiles.length > 1 && (
+        <View style={styles.profile}>
+          <SavingForRow />
+        </View>
       )}
       {isSaved ? (
         <Button label={t('common.done')} onPress={finishTool} />
@@ -83,3 +86,7 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  profile: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
+});

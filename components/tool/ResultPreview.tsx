@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -91,6 +92,8 @@ export function ResultPreview({ result, original }: { result: ResultFile; origin
     preview.status === 'ready' && width > 0
       ? clamp((width * preview.height) / preview.width, PREVIEW_HEIGHT / 2, PREVIEW_HEIGHT)
       : PREVIEW_HEIGHT;
+  // A button on a short picture, such as a signature, would hide part of it.
+  const isShort = height < PREVIEW_HEIGHT;
   return (
     <View style={styles.frame}>
       <View
@@ -112,16 +115,26 @@ export function ResultPreview({ result, original }: { result: ResultFile; origin
               <PreviewImage uri={preview.uri} isComparison={!!original} width={width} />
             </Pressable>
             {original && <OriginalOverlay original={original} width={width} />}
-            <IconButton
-              icon="magnify-plus-outline"
-              label={t('result.openPreview')}
-              overlay="onPicture"
-              onPress={openFullScreen}
-              style={styles.zoom}
-            />
+            {!isShort && (
+              <IconButton
+                icon="magnify-plus-outline"
+                label={t('result.openPreview')}
+                overlay="onPicture"
+                onPress={openFullScreen}
+                style={styles.zoom}
+              />
+            )}
           </>
         )}
       </View>
+      {isShort && (
+        <Button
+          variant="text"
+          icon="magnify-plus-outline"
+          label={t('result.openPreview')}
+          onPress={openFullScreen}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { findToolsForFiles } from '@/constants/tools';
@@ -20,6 +21,7 @@ import { ResultPreview } from './ResultPreview';
 import { SizeMeter } from './SizeMeter';
 import { ToolHeader } from './ToolFlow';
 import { useResultActions, useResultBackStep } from './useResultActions';
+import { useSavedReport } from './useSavedReport';
 
 interface ResultViewProps {
   results: ResultFile[];
@@ -28,7 +30,7 @@ interface ResultViewProps {
   original?: Source;
   /** Returns to the options. */
   onBack(): void;
-  /** Called once every result is saved. */
+  /** Called once every result is saved, or what a later tool made of them is. */
   onSaved?(): void;
   /** Tool-specific content, shown below the meter. */
   children?: ReactNode;
@@ -49,10 +51,7 @@ export function ResultView({
   const isOver = results.some((result) => isOverLimit(result.sizeBytes, limit));
 
   useResultBackStep(actions, onBack);
-  const reportSaved = useEffectEvent(() => onSaved?.());
-  useEffect(() => {
-    if (actions.isSaved) reportSaved();
-  }, [actions.isSaved]);
+  useSavedReport(actions.isSaved, onSaved);
 
   const details = (
     <>
@@ -73,8 +72,17 @@ export function ResultView({
       />
     </Card>
   );
+  // The card is below the preview, which is out of view on a small phone.
+  const nextToolButton = hasNextTool && (
+    <IconButton
+      icon="wrench-outline"
+      overlay="onGradient"
+      label={t('common.useInTool')}
+      onPress={actions.openInAnotherTool}
+    />
+  );
   const screenProps = {
-    header: <ToolHeader subtitle={original?.name} />,
+    header: <ToolHeader subtitle={original?.name} actions={nextToolButton} />,
     footer: <ResultFooter actions={actions} isOver={isOver} />,
   };
 
@@ -97,7 +105,7 @@ export function ResultView({
     <Screen {...screenProps}>
       <SizeMeter result={result} original={original} limit={limit} />
       {isOver && limit && (
-        <OverLimitCard result={result} original={original} limit={limit} onChangeLimit={onBack} />
+        <OverLimitCard result={result} original={original} limit={limit} onBack={onBack} />
       )}
       {details}
       <ResultPreview result={result} original={original} />

@@ -84,6 +84,8 @@ export function useResultActions(jobResults: ResultFile[]) {
     savedCount,
     /** Whether `save` fills a kit slot and closes the tool. The kit writes the Downloads copy. */
     isForSlot: kitSlot !== undefined,
+    /** False once a record or a kit ties the results to the active profile. */
+    canChangeProfile: !slotParams.kitSlot && busyAction !== 'save' && !results.some(isInLibrary),
     isSaved: isInSlot || (results.length > 0 && savedCount === results.length),
     /** Whether leaving would lose the only copy of a result. */
     hasUnsavedWork: !isHandedOver && !results.every(isInLibrary),

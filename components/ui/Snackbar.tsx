@@ -28,6 +28,11 @@ export function dismissSnackbar(): void {
   useSnackbarStore.setState({ content: undefined });
 }
 
+/** An action such as Undo belongs to the screen that offered it. A plain message stays. */
+export function dismissActionSnackbar(): void {
+  if (useSnackbarStore.getState().content?.action) dismissSnackbar();
+}
+
 /** Replaces the current snackbar. It stays for 4 s, or for 7 s when it has an action. */
 export function showSnackbar(content: SnackbarContent): void {
   clearTimeout(dismissTimer);

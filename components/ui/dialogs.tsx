@@ -85,6 +85,24 @@ export interface MenuOption<Value> {
   subtitle?: string;
 }
 
+interface MenuRowProps<Value> {
+  option: MenuOption<Value>;
+  onSelect(value: Value): void;
+}
+
+export function MenuRow<Value>({ option, onSelect }: MenuRowProps<Value>) {
+  const { value, icon, accent, tone, title, subtitle } = option;
+  return (
+    <ListRow
+      isInset
+      title={title}
+      subtitle={subtitle}
+      leading={<IconTile name={icon} accent={accent} tone={tone} />}
+      onPress={() => onSelect(value)}
+    />
+  );
+}
+
 /** A sheet of options. Resolves to the chosen value, or to undefined when dismissed. */
 export function showMenu<Value>(menu: {
   title: string;
@@ -96,15 +114,8 @@ export function showMenu<Value>(menu: {
   return showSheet<Value>((close) => (
     <Sheet title={menu.title} subtitle={menu.subtitle} onDismiss={close}>
       {menu.summary}
-      {menu.options.map(({ value, icon, accent, tone, title, subtitle }) => (
-        <ListRow
-          key={title}
-          isInset
-          title={title}
-          subtitle={subtitle}
-          leading={<IconTile name={icon} accent={accent} tone={tone} />}
-          onPress={() => close(value)}
-        />
+      {menu.options.map((option) => (
+        <MenuRow key={option.title} option={option} onSelect={close} />
       ))}
     </Sheet>
   ));

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Thumbnail } from '@/components/files/Thumbnail';
+import { SavingForRow } from '@/components/profiles/SavingForRow';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -42,6 +43,7 @@ export function ShareSummary({ accepted, rejected }: ShareContents) {
           subtitle={t('shareIntake.origin', { size: formatSize(totalBytes) })}
           leading={<ThumbnailStack accepted={accepted} />}
         />
+        <SavingForRow />
       </Card>
       {rejected.length > 0 && (
         <Notice

@@ -7,4 +7,5 @@ export const home = {
   recentFiles: 'Recent files',
   seeAll: 'See all',
   empty: 'No files yet — start with a tool',
+  startKit: { title: 'Filling an exam form?', subtitle: 'Get all its uploads ready in one kit' },
 };

@@ -8,6 +8,8 @@ export const profiles = {
   search: 'Search profiles',
   noMatch: 'No profile has that name',
   switched: 'Now using {{name}}',
+  choose: 'Whose file is this?',
+  savingFor: 'Saving for {{name}}',
   defaultStays: 'The main profile can’t be deleted.',
   renameHint: 'Files already in Downloads stay in their old folder.',
   recoveredName: 'Recovered profile',

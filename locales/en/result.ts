@@ -21,7 +21,6 @@ export const result = {
   saveAnyway: 'Save anyway',
   saved: 'Saved in your Library and in',
   savedCount: '{{saved}} of {{total}} saved',
-  savingFor: 'Saving for {{name}}',
   over: {
     title: 'Any smaller and it can’t be read',
     message: 'This is the smallest clear copy. To get under {{maximum}}:',
@@ -32,6 +31,7 @@ export const result = {
     splitHint: 'If the form takes more than one',
     changeLimit: 'Change the limit',
     changeLimitHint: 'Back to your settings',
+    goBackHint: 'Try another file, or keep less of it',
   },
   notices: {
     unchanged: 'It was already small enough, so its quality is untouched.',

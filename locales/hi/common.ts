@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const common: typeof en.common = {
   appName: 'फ़ॉर्म नाप',
   defaultProfileName: 'मैं',
-  back: 'पीछे',
+  back: 'वापस',
   goBack: 'वापस जाएँ',
   cancel: 'रद्द करें',
   change: 'बदलें',

@@ -5,7 +5,7 @@ export const cropper: typeof en.cropper = {
   rotate: 'घुमाएँ',
   lockedHint: 'ज़ूम करके और खिसकाकर फ़्रेम में लाएँ',
   freeHint: 'कोने खींचकर ज़रूरी हिस्सा चुनें',
-  previewFailed: 'यह तस्वीर खुल नहीं पाई। वापस जाकर दूसरी चुनें।',
+  previewFailed: 'यह फ़ोटो खुल नहीं पाई। वापस जाकर दूसरी चुनें।',
   showButtons: 'बटन से सेट करें',
   hideButtons: 'बटन छिपाएँ',
   move: { left: 'बाएँ खिसकाएँ', up: 'ऊपर खिसकाएँ', down: 'नीचे खिसकाएँ', right: 'दाएँ खिसकाएँ' },

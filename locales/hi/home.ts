@@ -9,4 +9,5 @@ export const home: typeof en.home = {
   recentFiles: 'हाल की फ़ाइलें',
   seeAll: 'सभी देखें',
   empty: 'अभी कोई फ़ाइल नहीं — किसी टूल से शुरू करें',
+  startKit: { title: 'परीक्षा का फ़ॉर्म भरना है?', subtitle: 'सारी फ़ाइलें एक किट में तैयार करें' },
 };

@@ -3,7 +3,7 @@ import type { en } from '../en';
 export const library: typeof en.library = {
   search: 'नाम से खोजें',
   clearSearch: 'खोज मिटाएँ',
-  filter: 'फ़ाइल का प्रकार',
+  filter: 'फ़ाइल का फ़ॉर्मैट',
   all: 'सभी',
   today: 'आज',
   earlier: 'पहले की',
@@ -28,7 +28,7 @@ export const library: typeof en.library = {
   downloaded: 'सेव हुई: {{name}}',
   select: 'फ़ाइलें चुनें',
   selectAll: 'सभी चुनें',
-  selectNone: 'चुनाव हटाएँ',
+  selectNone: 'कोई नहीं',
   stopSelecting: 'चुनना बंद करें',
   selectedCount: '{{count}} चुनी गईं',
   deleted: 'हटा दी: {{name}}',

@@ -1,7 +1,7 @@
 import type { en } from '../en';
 
 export const limit: typeof en.limit = {
-  title: 'इससे कम होनी चाहिए',
+  title: 'फ़ाइल इससे छोटी हो',
   typeLimit: 'या सीमा लिखें',
   unit: 'इकाई',
   hasMinimum: 'फ़ॉर्म में न्यूनतम सीमा भी है',

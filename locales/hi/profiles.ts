@@ -10,6 +10,8 @@ export const profiles: typeof en.profiles = {
   search: 'प्रोफ़ाइल खोजें',
   noMatch: 'इस नाम की कोई प्रोफ़ाइल नहीं',
   switched: 'चालू प्रोफ़ाइल: {{name}}',
+  choose: 'यह फ़ाइल किसकी है?',
+  savingFor: 'किसके लिए: {{name}}',
   defaultStays: 'मुख्य प्रोफ़ाइल हटाई नहीं जा सकती।',
   renameHint: 'Downloads की पुरानी फ़ाइलें अपने पुराने फ़ोल्डर में ही रहेंगी।',
   recoveredName: 'वापस मिली प्रोफ़ाइल',

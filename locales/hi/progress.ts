@@ -1,7 +1,7 @@
 import type { en } from '../en';
 
 export const progress: typeof en.progress = {
-  reading: 'खुल रही है…',
+  reading: 'फ़ाइल खुल रही है…',
   compressing: 'साइज़ कम हो रहा है…',
   processing: 'काम चल रहा है…',
   recognizing: 'टेक्स्ट पढ़ा जा रहा है…',

@@ -11,7 +11,7 @@ export const scan: typeof en.scan = {
   next: 'आगे',
   crop: 'पेज क्रॉप करें',
   editPages: 'जोड़ें, हटाएँ या क्रम बदलें',
-  format: 'फ़ाइल का प्रकार',
+  format: 'फ़ॉर्मैट',
   pdfHint_one: 'एक PDF',
   pdfHint_other: 'सभी पेज एक PDF में',
   jpgHint_one: 'एक JPG',
@@ -19,7 +19,7 @@ export const scan: typeof en.scan = {
   create: '{{format}} बनाएँ',
   leave: {
     title: 'यह स्कैन बाद में पूरा करेंगे?',
-    message: 'पेज रखे रहेंगे, तो होम से फिर आगे बढ़ सकते हैं।',
+    message: 'पेज रख लेंगे तो बाद में होम से जारी रख सकेंगे।',
     keep: 'बाद के लिए रखें',
   },
   draft: {

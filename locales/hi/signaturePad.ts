@@ -3,7 +3,8 @@ import type { en } from '../en';
 export const signaturePad: typeof en.signaturePad = {
   label: 'हस्ताक्षर पैड',
   placeholder: 'यहाँ उंगली से हस्ताक्षर करें',
-  clear: 'मिटाएँ',
+  undo: 'लकीर हटाएँ',
+  clear: 'सब मिटाएँ',
   ink: 'स्याही',
   inks: { black: 'काली', blue: 'नीली' },
   pen: 'पेन',

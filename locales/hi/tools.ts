@@ -18,16 +18,16 @@ export const tools: typeof en.tools = {
     subtitle: 'कागज़ से PDF या JPG',
   },
   merge: {
-    title: 'जोड़ें',
-    subtitle: 'कई फ़ाइलों से एक',
+    title: 'फ़ाइलें जोड़ें',
+    subtitle: 'कई से एक PDF',
   },
   split: {
-    title: 'अलग करें',
+    title: 'PDF बाँटें',
     subtitle: 'पेज या हिस्सों में',
   },
   organize: {
-    title: 'पेज सजाएँ',
-    subtitle: 'क्रम बदलें, घुमाएँ',
+    title: 'पेजों का क्रम',
+    subtitle: 'बदलें, घुमाएँ, हटाएँ',
   },
   pageNumbers: {
     title: 'पेज नंबर',

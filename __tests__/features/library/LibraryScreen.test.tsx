@@ -49,6 +49,26 @@ test('Delete in the viewer returns to the Library', async () => {
   expect(await screen.findByText('No files yet')).toBeVisible();
 });
 
+test('Undo stays after a delete in the viewer', async () => {
+  await openLibrary('photo.jpg');
+  await pressButton(/^photo\.jpg/);
+  await pressButton('More options');
+  await pressButton('Delete');
+  await screen.findByText('No files yet');
+  await pressButton('Undo');
+  await expectLibrary(['photo.jpg']);
+});
+
+test('Undo does not follow the user into the viewer', async () => {
+  await openLibrary('photo.jpg', 'sign.jpg');
+  await pressButton('Options for sign.jpg');
+  await pressButton('Delete');
+  await screen.findByText('Deleted sign.jpg');
+  await pressButton(/^photo\.jpg/);
+  await screen.findByRole('button', { name: 'More options' });
+  expect(screen.queryByText('Deleted sign.jpg')).toBeNull();
+});
+
 test('Share explains that a file is missing from disk', async () => {
   const { files } = getContext().services;
   const [record] = await openLibrary('photo.jpg');

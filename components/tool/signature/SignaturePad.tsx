@@ -46,7 +46,7 @@ export function SignaturePad({ value, onChange }: SignaturePadProps) {
           fill
           variant="secondary"
           icon="undo"
-          label={t('common.undo')}
+          label={t('signaturePad.undo')}
           disabled={strokes.length === 0}
           onPress={() => update({ strokes: strokes.slice(0, -1) })}
         />

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { ACCENTS, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLibraryFiles } from '@/hooks/useLibraryFiles';
 import { useNow } from '@/hooks/useNow';
@@ -42,10 +42,21 @@ export function RecentFiles() {
       <Card isList>
         {isLoading && <SkeletonRows />}
         {!isLoading && records.length === 0 && (
-          <ListRow
-            leading={<IconTile name="file-document-outline" size={44} />}
-            title={t('home.empty')}
-          />
+          <>
+            <ListRow
+              leading={<IconTile name="file-document-outline" size={44} />}
+              title={t('home.empty')}
+            />
+            <ListRow
+              hasChevron
+              leading={
+                <IconTile name="clipboard-check-outline" accent={ACCENTS.violet} size={44} />
+              }
+              title={t('home.startKit.title')}
+              subtitle={t('home.startKit.subtitle')}
+              onPress={() => navigation.navigate('newKit')}
+            />
+          </>
         )}
         {records.map((record) => (
           <SavedFileRow key={record.id} record={record} nowMs={nowMs} actions={actions} />

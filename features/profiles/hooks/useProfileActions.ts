@@ -1,21 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { promptProfileName } from '@/components/profiles/promptProfileName';
+import { useProfileSwitch } from '@/components/profiles/useProfileSwitch';
 import { showSnackbar } from '@/components/ui/Snackbar';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
 import type { Profile } from '@/domain/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useServices } from '@/hooks/useServices';
-import {
-  activateProfile,
-  addProfile,
-  countProfileFiles,
-  deleteProfile,
-  renameProfile,
-} from '@/operations/profiles';
+import { countProfileFiles, deleteProfile, renameProfile } from '@/operations/profiles';
 
-import { chooseFileDisposition, chooseProfileAction, promptProfileName } from '../profileDialogs';
+import { chooseFileDisposition, chooseProfileAction } from '../profileDialogs';
 
 export function useProfileActions() {
   const { t } = useTranslation();
@@ -25,17 +21,10 @@ export function useProfileActions() {
   const { runExclusively } = useExclusiveAction();
   const [deletingProfileId, setDeletingProfileId] = useState<string>();
 
-  async function switchAndClose(profile: Profile) {
-    await activateProfile(profile.id);
+  const profileSwitch = useProfileSwitch((profile) => {
     showSnackbar({ message: t('profiles.switched', { name: getProfileName(profile) }) });
     if (navigation.isFocused()) navigation.goBack();
-  }
-
-  async function addAndSwitch() {
-    const prompt = { title: t('profiles.add'), submitLabel: t('profiles.addAndSwitch') };
-    const name = await promptProfileName(prompt, profiles.map(getProfileName));
-    if (name) await switchAndClose(await addProfile(name, downloads));
-  }
+  });
 
   async function promptAndRename(profile: Profile) {
     const prompt = {
@@ -61,8 +50,7 @@ export function useProfileActions() {
 
   return {
     deletingProfileId,
-    add: () => runExclusively('add', addAndSwitch),
-    activate: (profile: Profile) => runExclusively('activate', () => switchAndClose(profile)),
+    ...profileSwitch,
     showActions: (profile: Profile) =>
       runExclusively('choose', async () => {
         const action = await chooseProfileAction(getProfileName(profile), profile.isDefault);

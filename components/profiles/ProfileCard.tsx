@@ -15,9 +15,9 @@ import { getDownloadsDirectory } from '@/operations/saveResult';
 
 interface ProfileCardProps {
   profile: Profile;
-  isBusy: boolean;
+  isBusy?: boolean;
   onActivate(): void;
-  onShowActions(): void;
+  onShowActions?(): void;
 }
 
 export function ProfileCard({ profile, isBusy, onActivate, onShowActions }: ProfileCardProps) {
@@ -27,7 +27,7 @@ export function ProfileCard({ profile, isBusy, onActivate, onShowActions }: Prof
   const name = getProfileName(profile);
   const isActive = profile.id === activeProfile.id;
   return (
-    <Card isList style={[styles.card, isActive && styles.activeCard]}>
+    <Card isList style={[onShowActions && styles.cardWithActions, isActive && styles.activeCard]}>
       <ListRow
         role="radio"
         aria-checked={isActive}
@@ -42,13 +42,15 @@ export function ProfileCard({ profile, isBusy, onActivate, onShowActions }: Prof
         }
         accessory={isActive && <Icon name="check-circle" size={24} color="primary" />}
         trailing={
-          <IconButton
-            isBusy={isBusy}
-            icon="dots-vertical"
-            label={t('library.optionsFor', { name })}
-            onPress={onShowActions}
-            style={styles.trailing}
-          />
+          onShowActions && (
+            <IconButton
+              isBusy={isBusy}
+              icon="dots-vertical"
+              label={t('library.optionsFor', { name })}
+              onPress={onShowActions}
+              style={styles.trailing}
+            />
+          )
         }
         onPress={onActivate}
       />
@@ -57,7 +59,7 @@ export function ProfileCard({ profile, isBusy, onActivate, onShowActions }: Prof
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { paddingRight: 0 },
+  cardWithActions: { paddingRight: 0 },
   activeCard: { borderColor: colors.primary },
   avatar: {
     width: 44,
