@@ -33,7 +33,7 @@ async function createFiles(phone: Phone): Promise<LibraryFile[]> {
 }
 
 describeEachVariant(() => {
-  test('tour', async ({ page, phone, t }) => {
+  test('shows each state of the Library', async ({ page, phone, t }) => {
     const press = (name: string) => tapButton(page, name);
     const openRow = (name: string) => page.getByRole('button', { name }).first().click();
     const openLibrary = () => page.getByRole('tab', { name: t('tabs.library') }).click();

@@ -7,11 +7,7 @@ import { tapButton } from './support/tapButton';
 
 const OCR_TIMEOUT = { timeout: 90_000 };
 
-test('acceptance check 9: offline, compress, merge and OCR succeed without an ad', async ({
-  page,
-  phone,
-  t,
-}) => {
+test('Compress, Merge and OCR succeed offline, without an ad', async ({ page, phone, t }) => {
   const adSlot = page.getByTestId('ad-slot');
   async function runAndSave() {
     await tapButton(page, 'Run');

@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
-import { baseConfig, PREVIEW_URL, ROOT_DIRECTORY } from './support/config';
+import { PROJECT_ROOT } from '@/scripts/engine/paths';
+
+import { baseConfig, PREVIEW_URL } from './support/config';
 
 export default defineConfig(baseConfig, {
   testMatch: '*.spec.ts',
@@ -8,7 +10,7 @@ export default defineConfig(baseConfig, {
   globalSetup: './support/buildBundle.ts',
   webServer: {
     command: 'npm start --workspace form-naap-preview',
-    cwd: ROOT_DIRECTORY,
+    cwd: PROJECT_ROOT,
     url: PREVIEW_URL,
     reuseExistingServer: true,
     timeout: 180_000,

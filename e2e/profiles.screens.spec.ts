@@ -5,7 +5,7 @@ import { buildProfile, keyProfiles, seedLibrary } from './support/seedLibrary';
 const LONG_NAME = 'Venkata Satya Lakshmi Narasimha Murthy G';
 
 describeEachVariant(() => {
-  test('tour with one profile', async ({ page, phone, t }) => {
+  test('shows each state of Profiles with one profile', async ({ page, phone, t }) => {
     await phone.openApp();
     await page.getByLabel(t('home.profileChip', { name: t('common.defaultProfileName') })).click();
     await phone.captureScreen('1-single');
@@ -15,7 +15,7 @@ describeEachVariant(() => {
     await phone.captureScreen('2-name-taken');
   });
 
-  test('tour with many profiles', async ({ page, phone, t }) => {
+  test('shows each state of Profiles with many profiles', async ({ page, phone, t }) => {
     const names = ['Ravi', 'Imran Khan', 'S.Devi', 'Gurpreet', 'Asha', 'सुनीता यादव', LONG_NAME];
     const profiles = names.map(buildProfile);
     await phone.openApp({ records: keyProfiles(profiles) });

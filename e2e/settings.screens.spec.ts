@@ -1,7 +1,7 @@
 import { describeEachVariant, expect, test } from './support';
 
 describeEachVariant(() => {
-  test('first run, Settings and ads', async ({ page, phone, t }) => {
+  test('shows each state of the first run, Settings and ads', async ({ page, phone, t }) => {
     const pressButton = (name: string) => page.getByRole('button', { name }).click();
     await phone.openApp({ isFirstRun: true, switches: { ads: 'dismissed' } });
     await phone.captureScreen('1-first-run');

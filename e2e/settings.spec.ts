@@ -38,11 +38,7 @@ test('an official source opens in the browser', async ({ page, phone, t }) => {
   });
 });
 
-test('acceptance check 11: a completed video leaves 24 h without ads', async ({
-  page,
-  phone,
-  t,
-}) => {
+test('a completed video leaves 24 h without ads', async ({ page, phone, t }) => {
   await phone.openApp();
   await expect(page.getByTestId('ad-slot')).toBeVisible();
   await tapButton(page, t('home.settings'));

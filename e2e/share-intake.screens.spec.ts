@@ -6,7 +6,7 @@ const WORD_FILE = { name: 'Resume.docx', bytes: Buffer.from('PK\x03\x04') };
 const EMPTY_FILE = { name: 'Admit card.pdf', bytes: Buffer.alloc(0) };
 
 describeEachVariant(() => {
-  test('share intake', async ({ page, phone }) => {
+  test('shows each state of share intake', async ({ page, phone }) => {
     async function captureShare(name: string, files: InputFile[]) {
       await phone.shareWithApp(files);
       await page.getByRole('dialog').waitFor();

@@ -71,3 +71,11 @@ export async function readPixel(bytes: Uint8Array, x: number, y: number): Promis
 export function readImageMetadata(bytes: Uint8Array) {
   return sharp(Buffer.from(bytes)).metadata();
 }
+
+/** The mean absolute difference of two equally long runs of channel values, 0 to 255. */
+export function getMeanDifference(first: ArrayLike<number>, second: ArrayLike<number>): number {
+  let total = 0;
+  for (let index = 0; index < first.length; index++)
+    total += Math.abs(first[index] - second[index]);
+  return total / first.length;
+}

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import type { Size } from '@/domain/geometry';
 
-import { drawPhoto, toBytes } from './imageFixtures';
+import { drawPhoto, getMeanDifference, toBytes } from './imageFixtures';
 
 export const PAPER_SIZE: Size = { width: 800, height: 400 };
 
@@ -32,8 +32,7 @@ export async function measureDifference(first: Uint8Array, second: Uint8Array): 
   const [expected, actual] = await Promise.all(
     [first, second].map((bytes) => sharp(bytes).raw().toBuffer()),
   );
-  const total = expected.reduce((sum, value, index) => sum + Math.abs(value - actual[index]), 0);
-  return total / expected.length;
+  return getMeanDifference(expected, actual);
 }
 
 /** A JPEG of SVG `marks` on grainy, yellowish paper, whose right third lies in a shadow. */

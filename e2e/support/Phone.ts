@@ -3,14 +3,13 @@ import path from 'node:path';
 import { expect, type Locator, type Page, type TestInfo } from '@playwright/test';
 
 import { DEFAULT_PROFILE_ID, type Settings } from '@/domain/records';
+import { PROJECT_ROOT } from '@/scripts/engine/paths';
 
-import type {} from '../../dev/controls';
 import type { LaunchKind } from '../../dev/device/launchFiles';
 import type { SentItem } from '../../dev/device/outbox';
 import type { Switches } from '../../dev/device/switches';
 import type { SampleName } from '../../dev/samples';
 import { drawCameraScene, installCamera } from './camera';
-import { ROOT_DIRECTORY } from './config';
 import { seedStorage } from './seedStorage';
 import { getVariantName, type Variant } from './variants';
 
@@ -227,7 +226,7 @@ export class Phone {
     const fileName = `${name}.${getVariantName(this.variant)}.png`;
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     await this.page.screenshot({
-      path: path.join(ROOT_DIRECTORY, 'build/screenshots', specName, fileName),
+      path: path.join(PROJECT_ROOT, 'build/screenshots', specName, fileName),
     });
   }
 

@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import type { PlaywrightTestConfig } from '@playwright/test';
 
+import { PROJECT_ROOT } from '@/scripts/engine/paths';
+
 import { port } from '../../dev/scripts/address';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const PREVIEW_URL = `http://localhost:${port}`;
 
 export const VIEWPORTS = {
@@ -27,7 +28,7 @@ function findChromium(): string {
 
 /** What the e2e specs and the UI benchmarks have in common. */
 export const baseConfig = {
-  outputDir: path.join(ROOT_DIRECTORY, 'build/test-results'),
+  outputDir: path.join(PROJECT_ROOT, 'build/test-results'),
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

@@ -5,7 +5,9 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { ROOT_DIRECTORY, VIEWPORTS } from './config';
+import { PROJECT_ROOT } from '@/scripts/engine/paths';
+
+import { VIEWPORTS } from './config';
 
 const COLUMN_COUNT = 4;
 const TILES_PER_SHEET = 8;
@@ -32,8 +34,8 @@ async function writeSheet(imagePaths: string[], outputPath: string): Promise<voi
 }
 
 async function tileScreenshots(specName: string, pattern: RegExp): Promise<void> {
-  const inputDirectory = path.join(ROOT_DIRECTORY, 'build/screenshots', specName);
-  const outputDirectory = path.join(ROOT_DIRECTORY, 'build/contact-sheets');
+  const inputDirectory = path.join(PROJECT_ROOT, 'build/screenshots', specName);
+  const outputDirectory = path.join(PROJECT_ROOT, 'build/contact-sheets');
   const imagePaths = (await readdir(inputDirectory))
     .filter((name) => pattern.test(name))
     .map((name) => path.join(inputDirectory, name));

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 
+import { getMeanDifference } from '@/__tests__/support/imageFixtures';
+
 const WHITE = 255;
 
 /** Of 255. Decryption rewrites numbers as 32-bit floats, which moves an edge by a part of a pixel. */
@@ -25,8 +27,7 @@ export function assertSamePixels(
   label = 'the picture',
 ): void {
   assert.equal(actual.length, expected.length, `pixel counts of ${label} differ`);
-  const total = actual.reduce((sum, value, index) => sum + Math.abs(value - expected[index]), 0);
-  const mean = total / actual.length;
+  const mean = getMeanDifference(actual, expected);
   assert.ok(mean <= maxDifference, `${label} differs by ${mean} of 255`);
 
   const [actualInk, expectedInk] = [actual, expected].map(measureInk);

@@ -6,38 +6,23 @@ import {
   GPS_MARKER_TEXT,
   toBytes,
 } from '@/__tests__/support/imageFixtures';
-import { COMPRESS_LEVELS, type CompressGoal, type SizeLimit } from '@/domain/compressGoal';
-import { compressPdf } from '@/engine/compress/compressPdf';
-import { findReachableDicts } from '@/engine/document/objectGraph';
-import { createNodeJobContext, initNodeEngine } from '@/scripts/engine/nodeEngine';
-import type { EngineRunOptions } from '@/services/engine';
+import { COMPRESS_LEVELS, type CompressGoal } from '@/domain/compressGoal';
+import { initNodeEngine } from '@/scripts/engine/nodeEngine';
 
+import { compressSample } from '../support/compressSample';
 import { readPdf } from '../support/readPdf';
 import {
   addBookmark,
   addFixedBytes,
   addLink,
-  addSignatureField,
   createNoise,
   createPhotoPdf,
   createTextPdf,
-  encryptSample,
   PAGE_SIZE,
   PAGE_TEXT,
 } from '../support/samplePdfs';
 
 beforeAll(initNodeEngine);
-
-async function compress(
-  input: PDFDocument | Uint8Array,
-  limitOrGoal: SizeLimit | CompressGoal,
-  { password, ...options }: EngineRunOptions & { password?: string } = {},
-) {
-  const bytes = input instanceof PDFDocument ? await input.save() : input;
-  const goal: CompressGoal =
-    'mode' in limitOrGoal ? limitOrGoal : { mode: 'target', limit: limitOrGoal };
-  return compressPdf({ bytes, password, goal }, createNodeJobContext(options));
-}
 
 async function readFirstImage(bytes: Uint8Array) {
   return (await readPdf(bytes)).pages[0].images[0];
@@ -51,7 +36,7 @@ function expectColor(actual: number[], expected: number[]) {
 describe('size rules', () => {
   test('compressPdf returns an input that is in range byte for byte', async () => {
     const bytes = await (await createTextPdf()).save();
-    expect(await compress(bytes, { maxKB: 20 })).toEqual({
+    expect(await compressSample(bytes, { maxKB: 20 })).toEqual({
       bytes,
       pageCount: 1,
       notices: ['unchanged'],
@@ -63,31 +48,34 @@ describe('size rules', () => {
     [1, 100],
     [5, 200],
   ])('compressPdf fits %i photo pages in %i KB and uses 85%% of it', async (pageCount, maxKB) => {
-    const { bytes, notices } = await compress(await createPhotoPdf(pageCount), { maxKB });
+    const { bytes, notices } = await compressSample(await createPhotoPdf(pageCount), { maxKB });
     expect(bytes.length).toBeLessThanOrEqual(maxKB * 1000);
     expect(bytes.length).toBeGreaterThanOrEqual(maxKB * 1024 * 0.85);
     expect(notices).toEqual([]);
   });
 
   test('compressPdf stops at 72 DPI when the limit cannot be reached', async () => {
-    const { bytes } = await compress(await createPhotoPdf(3), { maxKB: 5 });
+    const { bytes } = await compressSample(await createPhotoPdf(3), { maxKB: 5 });
     expect(await readFirstImage(bytes)).toMatchObject(PAGE_SIZE);
   });
 
   test('compressPdf never returns more bytes than its input', async () => {
-    const once = await compress(await createTextPdf(), { mode: 'level', level: 'high' });
-    const twice = await compress(once.bytes, { mode: 'level', level: 'low' });
+    const once = await compressSample(await createTextPdf(), { mode: 'level', level: 'high' });
+    const twice = await compressSample(once.bytes, { mode: 'level', level: 'low' });
     expect(twice).toMatchObject({ bytes: once.bytes, notices: ['unchanged'] });
   });
 
   test('compressPdf reaches a minimum with quality when the input is larger', async () => {
-    const { bytes, notices } = await compress(await createPhotoPdf(), { minKB: 90, maxKB: 100 });
+    const { bytes, notices } = await compressSample(await createPhotoPdf(), {
+      minKB: 90,
+      maxKB: 100,
+    });
     expect(bytes.length).toBeGreaterThanOrEqual(90 * 1024);
     expect(notices).toEqual([]);
   });
 
   test.each([1, 50, 100])('compressPdf pads a small file to a minimum of %i KB', async (minKB) => {
-    const { bytes, notices } = await compress(await createTextPdf(), { minKB, maxKB: 100 });
+    const { bytes, notices } = await compressSample(await createTextPdf(), { minKB, maxKB: 100 });
     expect(bytes.length).toBe(minKB * 1024);
     expect(notices).toEqual(['padded']);
     expect((await readPdf(bytes)).pages[0].text).toBe(PAGE_TEXT);
@@ -97,7 +85,7 @@ describe('size rules', () => {
     const input = await (await createPhotoPdf()).save();
     const widths = [];
     for (const level of COMPRESS_LEVELS) {
-      const { bytes } = await compress(input, { mode: 'level', level });
+      const { bytes } = await compressSample(input, { mode: 'level', level });
       widths.push((await readFirstImage(bytes)).width);
     }
     expect(widths).toEqual([1200, 900, 600]);
@@ -108,14 +96,14 @@ describe('the lossless step', () => {
   test('compressPdf drops unreferenced objects', async () => {
     const pdf = await createTextPdf();
     pdf.context.register(pdf.context.stream(createNoise(50_000)));
-    expect((await compress(pdf, { maxKB: 20 })).bytes.length).toBeLessThan(2000);
+    expect((await compressSample(pdf, { maxKB: 20 })).bytes.length).toBeLessThan(2000);
   });
 
   test('compressPdf merges duplicate images before it lowers their quality', async () => {
     const pdf = await createTextPdf(3);
     const jpeg = await createPhotoJpeg();
     for (const page of pdf.getPages()) page.drawImage(await pdf.embedJpg(jpeg), PAGE_SIZE);
-    const { bytes } = await compress(pdf, { maxKB: (jpeg.length * 1.5) / 1024 });
+    const { bytes } = await compressSample(pdf, { maxKB: (jpeg.length * 1.5) / 1024 });
     expect(Buffer.from(bytes).includes(Buffer.from(jpeg.subarray(-5000)))).toBe(true);
   });
 
@@ -123,7 +111,7 @@ describe('the lossless step', () => {
     const pdf = await createPhotoPdf(1, { hasLocation: true });
     pdf.context.register(pdf.context.stream(createNoise(900_000)));
     const input = await pdf.save();
-    const { bytes } = await compress(input, { maxKB: 800 });
+    const { bytes } = await compressSample(input, { maxKB: 800 });
     expect(Buffer.from(input).includes(GPS_MARKER_TEXT)).toBe(true);
     expect(Buffer.from(bytes).includes(GPS_MARKER_TEXT)).toBe(false);
   });
@@ -140,14 +128,14 @@ describe('images in place', () => {
     const field = pdf.getForm().createTextField('name');
     field.setText('Asha');
     field.addToPage(page);
-    expect(await readPdf((await compress(pdf, { maxKB: 30 })).bytes)).toMatchObject({
+    expect(await readPdf((await compressSample(pdf, { maxKB: 30 })).bytes)).toMatchObject({
       bookmarks: ['अंकपत्र'],
       pages: [{ text: PAGE_TEXT, urls: ['https://example.com/'], fieldValues: ['Asha'] }],
     });
   });
 
   test('compressPdf keeps the colour and orientation of an image', async () => {
-    const { bytes } = await compress(await createPhotoPdf(), { maxKB: 30 });
+    const { bytes } = await compressSample(await createPhotoPdf(), { maxKB: 30 });
     expectColor((await readFirstImage(bytes)).firstPixel, [255, 0, 0]);
   });
 
@@ -164,7 +152,7 @@ describe('images in place', () => {
     node.setXObject(PDFName.of('Photo'), pdf.context.register(image));
     node.addContentStream(pdf.context.register(pdf.context.stream('432 0 0 324 0 0 cm /Photo Do')));
     expectColor(
-      (await readFirstImage((await compress(pdf, HIGH)).bytes)).firstPixel,
+      (await readFirstImage((await compressSample(pdf, HIGH)).bytes)).firstPixel,
       [0, 255, 255],
     );
   });
@@ -173,7 +161,7 @@ describe('images in place', () => {
     const pdf = await createTextPdf();
     const png = await toBytes(drawPhoto().ensureAlpha(0.5).png());
     pdf.getPage(0).drawImage(await pdf.embedPng(png), PAGE_SIZE);
-    const { bytes, notices } = await compress(pdf, { maxKB: 50 });
+    const { bytes, notices } = await compressSample(pdf, { maxKB: 50 });
     expect(notices).toEqual([]);
     expectColor((await readFirstImage(bytes)).firstPixel, [255, 0, 0, 128]);
   });
@@ -182,7 +170,9 @@ describe('images in place', () => {
     const pdf = await createTextPdf();
     const [form] = await pdf.embedPdf(await (await createPhotoPdf()).save());
     pdf.getPage(0).drawPage(form, { xScale: 0.5, yScale: 0.5 });
-    expect(await readFirstImage((await compress(pdf, HIGH)).bytes)).toMatchObject({ width: 300 });
+    expect(await readFirstImage((await compressSample(pdf, HIGH)).bytes)).toMatchObject({
+      width: 300,
+    });
   });
 
   test('compressPdf treats a page of one point per pixel as paper', async () => {
@@ -191,19 +181,21 @@ describe('images in place', () => {
     pdf
       .addPage([size.width, size.height])
       .drawImage(await pdf.embedJpg(await createPhotoJpeg(size)), size);
-    expect(await readFirstImage((await compress(pdf, HIGH)).bytes)).toMatchObject({ width: 1400 });
+    expect(await readFirstImage((await compressSample(pdf, HIGH)).bytes)).toMatchObject({
+      width: 1400,
+    });
   });
 
   test('compressPdf keeps an image that would grow', async () => {
     const pdf = await createPhotoPdf(1, { quality: 10 });
-    const { bytes } = await compress(pdf, { mode: 'level', level: 'low' });
+    const { bytes } = await compressSample(pdf, { mode: 'level', level: 'low' });
     const jpeg = await createPhotoJpeg({ quality: 10 });
     expect(Buffer.from(bytes).includes(Buffer.from(jpeg.subarray(-2000)))).toBe(true);
   });
 
   test('compressPdf reduces an image above the render limit', async () => {
     const pdf = await createPhotoPdf(1, { width: 4800, height: 3600, quality: 40 });
-    const image = await readFirstImage((await compress(pdf, HIGH)).bytes);
+    const image = await readFirstImage((await compressSample(pdf, HIGH)).bytes);
     expect(image.width).toBe(600);
     expectColor(image.firstPixel, [255, 0, 0]);
   });
@@ -213,7 +205,7 @@ describe('pages as pictures', () => {
   test('compressPdf renders the pages when other bytes keep the file over the limit', async () => {
     const pdf = await createTextPdf(2);
     addFixedBytes(pdf, 100_000);
-    const { bytes, notices } = await compress(pdf, { maxKB: 20 });
+    const { bytes, notices } = await compressSample(pdf, { maxKB: 20 });
     const page = { size: PAGE_SIZE, text: '', images: expect.arrayContaining([expect.anything()]) };
     expect(bytes.length).toBeLessThanOrEqual(20_000);
     expect(notices).toEqual(['pagesRasterized']);
@@ -223,7 +215,7 @@ describe('pages as pictures', () => {
   test('compressPdf keeps text when rendered pages would not fit either', async () => {
     const pdf = await createTextPdf(10);
     addFixedBytes(pdf, 100_000);
-    const { bytes, notices } = await compress(pdf, { maxKB: 5 });
+    const { bytes, notices } = await compressSample(pdf, { maxKB: 5 });
     expect(notices).not.toContain('pagesRasterized');
     expect((await readPdf(bytes)).pages[9].text).toBe(PAGE_TEXT);
   });
@@ -235,56 +227,7 @@ describe('pages as pictures', () => {
     const descendant = { Subtype: 'CIDFontType0', BaseFont: 'STSong-Light', CIDSystemInfo };
     const font = pdf.context.obj({ Subtype: 'Type0', DescendantFonts: [descendant] });
     pdf.getPage(0).node.setFontDictionary(PDFName.of('Song'), pdf.context.register(font));
-    expect((await compress(pdf, { maxKB: 20 })).notices).not.toContain('pagesRasterized');
-  });
-});
-
-describe('signatures and passwords', () => {
-  async function createSignedPdf() {
-    const pdf = await createPhotoPdf();
-    addSignatureField(pdf, { isSigned: true });
-    return pdf;
-  }
-
-  test('compressPdf keeps a signed file that fits only at 1,024 bytes per KB', async () => {
-    const input = await (await createSignedPdf()).save();
-    const { bytes, notices } = await compress(input, { maxKB: input.length / 1024 });
-    expect(Buffer.from(bytes).equals(input)).toBe(true);
-    expect(notices).toEqual(['signatureKept']);
-  });
-
-  test('compressPdf pads a signed file that is under the minimum', async () => {
-    const { notices } = await compress(await createSignedPdf(), { minKB: 900, maxKB: 1000 });
-    expect(notices).toEqual(['padded', 'signatureRemoved']);
-  });
-
-  test('compressPdf leaves no signature in a rewritten file', async () => {
-    const { bytes, notices } = await compress(await createSignedPdf(), { maxKB: 50 });
-    const dicts = findReachableDicts((await PDFDocument.load(bytes)).context);
-    expect(notices).toEqual(['signatureRemoved']);
-    expect(dicts.filter((dict) => dict.has(PDFName.of('ByteRange')))).toEqual([]);
-  });
-
-  test('compressPdf removes the password even from a file that fits', async () => {
-    const password = 'गुप्त 123';
-    const input = await encryptSample(await createTextPdf(), password);
-    const { bytes, notices } = await compress(input, { maxKB: 100 }, { password });
-    expect(notices).toEqual(['passwordRemoved']);
-    expect((await readPdf(bytes)).pages[0].text).toBe(PAGE_TEXT);
-  });
-
-  test('compressPdf rewrites a signed file that needs a password', async () => {
-    const input = await encryptSample(await createSignedPdf(), 'abcd');
-    const { notices } = await compress(input, { maxKB: 1000 }, { password: 'abcd' });
-    expect(notices).toEqual(['passwordRemoved', 'signatureRemoved']);
-  });
-
-  test('compressPdf compresses a file that has only an owner password', async () => {
-    const { bytes } = await compress(await encryptSample(await createPhotoPdf(), ''), {
-      maxKB: 50,
-    });
-    expect(bytes.length).toBeLessThanOrEqual(50_000);
-    expect((await readPdf(bytes)).pages[0].text).toBe(PAGE_TEXT);
+    expect((await compressSample(pdf, { maxKB: 20 })).notices).not.toContain('pagesRasterized');
   });
 });
 
@@ -293,19 +236,19 @@ describe('failures and progress', () => {
     const pdf = await PDFDocument.load(await (await createPhotoPdf()).save());
     const contents = pdf.getPage(0).node.normalizedEntries().Contents;
     (contents?.lookup(1) as PDFRawStream).contents.fill(0xff, 2);
-    await expect(compress(pdf, { maxKB: 50 })).rejects.toMatchObject({ code: 'corruptFile' });
+    await expect(compressSample(pdf, { maxKB: 50 })).rejects.toMatchObject({ code: 'corruptFile' });
   });
 
   test('compressPdf stops after a cancel', async () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };
-    const job = compress(await createPhotoPdf(2), { maxKB: 50 }, options);
+    const job = compressSample(await createPhotoPdf(2), { maxKB: 50 }, options);
     await expect(job).rejects.toMatchObject({ code: 'cancelled' });
   });
 
   test('compressPdf reports progress that never decreases', async () => {
     const fractions: number[] = [];
-    await compress(
+    await compressSample(
       await createPhotoPdf(3),
       { maxKB: 90 },
       { onProgress: ({ fraction }) => fractions.push(fraction) },

@@ -6,6 +6,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 
 import { createTestContext, type TestContext } from '@/__tests__/support/createTestServices';
+import { getMeanDifference } from '@/__tests__/support/imageFixtures';
 import { BYTES_PER_KB, getTargetRange } from '@/domain/compressGoal';
 import type { Source } from '@/domain/files';
 import { compressSource } from '@/operations/compressSource';
@@ -36,8 +37,7 @@ async function createThumbnail(filePath: string): Promise<Buffer> {
 
 async function measureDifference(inputPath: string, outputPath: string): Promise<number> {
   const [expected, actual] = await Promise.all([inputPath, outputPath].map(createThumbnail));
-  const total = expected.reduce((sum, value, index) => sum + Math.abs(value - actual[index]), 0);
-  return total / expected.length;
+  return getMeanDifference(expected, actual);
 }
 
 async function checkLimit(source: Source, maxKB: number, outputPath: string, context: TestContext) {
