@@ -15,7 +15,8 @@ import { createEngineClient } from '@/services/engineClient';
 import { useSettingsStore } from '@/stores/settings';
 
 import { AppContent } from './AppContent';
-import { AppFailure, CrashBoundary } from './CrashBoundary';
+import { AppFailure } from './AppFailure';
+import { CrashBoundary } from './CrashBoundary';
 import { EngineMount } from './EngineMount';
 import { startApp } from './startApp';
 

@@ -4,6 +4,7 @@ import type { Size } from '@/domain/geometry';
 
 import { createJobUri, type OperationContext } from './context';
 import { withImage } from './image/withImage';
+import { renderPdfPage } from './pdf/renderPdfPage';
 
 /** High enough that a preview adds no artefacts to the result that it shows. */
 const PREVIEW_QUALITY = 90;
@@ -28,32 +29,22 @@ export function renderPreview(
 ): Promise<Preview> {
   if ('kind' in file) {
     return file.kind === 'pdf'
-      ? renderPdfPage(file, options, context)
+      ? renderPdf(file, options, context)
       : renderImage(file, options, context);
   }
   return file.mime === PDF_MIME
-    ? renderPdfPage(file, options, context)
+    ? renderPdf(file, options, context)
     : renderImage({ uri: file.uri, format: 'jpeg' }, options, context);
 }
 
-async function renderPdfPage(
-  { uri, password }: { uri: string; password?: string },
+async function renderPdf(
+  file: { uri: string; password?: string },
   { pageIndex, maxSidePx }: PreviewOptions,
   context: OperationContext,
 ): Promise<Preview> {
-  const outputUri = createJobUri(context, 'jpg');
-  const [{ width, height }] = await context.services.engine.run(
-    'renderPages',
-    {
-      input: { uri, password },
-      pages: [{ pageIndex, outputUri }],
-      dpi: MAX_PREVIEW_DPI,
-      maxSidePx,
-      quality: PREVIEW_QUALITY,
-    },
-    { signal: context.signal },
-  );
-  return { uri: outputUri, width, height };
+  const options = { pageIndex, maxSidePx, dpi: MAX_PREVIEW_DPI, quality: PREVIEW_QUALITY };
+  const { uri, width, height } = await renderPdfPage(file, options, context);
+  return { uri, width, height };
 }
 
 async function renderImage(

@@ -10,9 +10,8 @@ import type { SourcePage } from '@/domain/sourcePages';
 import { joinUri, type FileService } from '@/services/files';
 import { scanDrafts } from '@/stores/scanDrafts';
 
-import type { OperationContext } from './context';
+import { startItem, type OperationContext } from './context';
 import { importSource } from './importSource';
-import { startItem } from './pdf/itemContext';
 import { withStorageLock } from './storageLock';
 
 const DRAFTS_DIRECTORY_NAME = 'scanDrafts';

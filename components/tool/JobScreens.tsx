@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import type { ErrorCode } from '@/domain/errors';
 import type { JobProgress } from '@/domain/progress';
@@ -54,12 +54,7 @@ export function FailureScreen({ header, errorCode, onRetry, onBack }: FailureScr
         </>
       }
     >
-      <EmptyState
-        tone="error"
-        icon="alert-circle-outline"
-        title={t(`errors.${errorCode}.title`)}
-        message={t(`errors.${errorCode}.message`)}
-      />
+      <ErrorState errorCode={errorCode} />
     </Screen>
   );
 }

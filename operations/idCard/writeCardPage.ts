@@ -3,11 +3,11 @@ import type { SizeLimit } from '@/domain/compressGoal';
 import { PDF_MIME, type ImageSource, type OutputMime, type ResultFile } from '@/domain/files';
 import { POINTS_PER_INCH, type Size } from '@/domain/geometry';
 
-import { createJobUri, silenceProgress, type OperationContext } from '../context';
-import { encodeImageAtQuality, encodeImageToLimit } from '../image/encodeImage';
+import { silenceProgress, type OperationContext } from '../context';
 import { withImage } from '../image/withImage';
 import { writePdf } from '../pdf/assemblePages';
-import { MAX_PAGE_SIDE_PX, PAGE_BOUNDS_PX, PAGE_QUALITY } from '../pdf/prepareImage';
+import { encodePageImage, MAX_PAGE_SIDE_PX, PAGE_BOUNDS_PX } from '../pdf/prepareImage';
+import { renderPdfPage } from '../pdf/renderPdfPage';
 
 /** Above the usual 300, for the small print and the dense QR code of a card. */
 const CARD_DPI = 400;
@@ -27,7 +27,7 @@ function encodeSide(side: ImageSource, sizePt: Size, context: OperationContext) 
   const scale = CARD_DPI / POINTS_PER_INCH;
   const bounds = { width: sizePt.width * scale, height: sizePt.height * scale };
   return withImage(context.services.images.decode(side, bounds), (image) =>
-    encodeImageAtQuality(image, { quality: PAGE_QUALITY }, context),
+    encodePageImage(image, {}, context),
   );
 }
 
@@ -53,26 +53,21 @@ async function writeCardJpeg(
   limit: SizeLimit | undefined,
   context: OperationContext,
 ): Promise<CardFile> {
-  const { services, signal } = context;
   const pdf = await writeCardPdf(sides, page, undefined, silenceProgress(context));
-  const uri = createJobUri(context, 'jpg');
-  await services.engine.run(
-    'renderPages',
-    {
-      input: { uri: pdf.uri },
-      pages: [{ pageIndex: 0, outputUri: uri }],
-      dpi: CARD_DPI,
-      maxSidePx: MAX_PAGE_SIDE_PX,
-      quality: RENDER_QUALITY,
+  const options = {
+    pageIndex: 0,
+    dpi: CARD_DPI,
+    maxSidePx: MAX_PAGE_SIDE_PX,
+    quality: RENDER_QUALITY,
+  };
+  const { uri } = await renderPdfPage(pdf, options, context);
+  return withImage(
+    context.services.images.decode({ uri, format: 'jpeg' }, PAGE_BOUNDS_PX),
+    (image) => {
+      const dpi = (image.width / page.size.width) * POINTS_PER_INCH;
+      return encodePageImage(image, { limit, dpi }, context);
     },
-    { signal },
   );
-  return withImage(services.images.decode({ uri, format: 'jpeg' }, PAGE_BOUNDS_PX), (image) => {
-    const dpi = (image.width / page.size.width) * POINTS_PER_INCH;
-    return limit
-      ? encodeImageToLimit(image, { limit, canScale: true, dpi }, context)
-      : encodeImageAtQuality(image, { quality: PAGE_QUALITY, dpi }, context);
-  });
 }
 
 /** Writes the cropped `sides`, front first, on one page. */

@@ -9,10 +9,9 @@ import {
   JPEG_LEVELS,
   limitPixelCount,
 } from '@/domain/jpegSettings';
-import { scaleProgress } from '@/domain/progress';
 import { isInTargetRange } from '@/domain/sizeSearch';
 
-import type { OperationContext } from '../context';
+import { scaleContext, type OperationContext } from '../context';
 import { encodeJpeg, searchJpeg, writeJpeg, type JpegData, type JpegFile } from './encodeImage';
 import { withImage } from './withImage';
 
@@ -85,10 +84,7 @@ function encodeSource(
   // Square bounds hold even where the decoder applies an orientation that the header did not show.
   const maxSidePx = Math.max(width, height);
   const bounds = { width: maxSidePx, height: maxSidePx };
-  const encodeContext = {
-    ...context,
-    onProgress: scaleProgress(context.onProgress, DECODE_PROGRESS, 1),
-  };
+  const encodeContext = scaleContext(context, DECODE_PROGRESS, 1);
 
   return withImage(context.services.images.decode(source, bounds), (image) => {
     // Some portals check the DPI of a scan. It means nothing on a camera photo.

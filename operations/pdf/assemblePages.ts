@@ -8,8 +8,7 @@ import { getImagePageLayout, type ImagePageSize, type SourcePage } from '@/domai
 import type { PdfInput } from '@/engine/protocol/documentJobs';
 import type { OutputPage } from '@/engine/protocol/editJobs';
 
-import { createJobUri, type OperationContext } from '../context';
-import { scaleContext, startItem } from './itemContext';
+import { createJobUri, scaleContext, startItem, type OperationContext } from '../context';
 import { MAX_PAGE_IMAGE_BYTES, MAX_PAGE_SIDE_PX, prepareImage } from './prepareImage';
 import { getPdfInput, listLossNotices } from './results';
 

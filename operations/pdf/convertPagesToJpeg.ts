@@ -4,18 +4,19 @@ import { JPEG_MIME, type ImageSource, type PdfSource, type ResultFile } from '@/
 import type { Rotation } from '@/domain/geometry';
 import type { SourcePage } from '@/domain/sourcePages';
 
-import { createJobUri, type OperationContext } from '../context';
+import { startItem, type OperationContext } from '../context';
 import { compressImage } from '../image/compressImage';
-import { encodeImageAtQuality, encodeImageToLimit, type JpegFile } from '../image/encodeImage';
+import type { JpegFile } from '../image/encodeImage';
 import { withImage } from '../image/withImage';
-import { startItem } from './itemContext';
 import {
+  encodePageImage,
   MAX_PAGE_IMAGE_BYTES,
   MAX_PAGE_SIDE_PX,
   PAGE_BOUNDS_PX,
   PAGE_QUALITY,
   prepareImage,
 } from './prepareImage';
+import { renderPdfPage } from './renderPdfPage';
 import { buildSuffixedName, getPdfInput, listLossNotices } from './results';
 
 const RENDER_DPI = 200;
@@ -42,7 +43,8 @@ export async function convertPagesToJpeg(
       number: index + 1,
       count: pages.length,
     });
-    const image = source.kind === 'pdf' ? await renderPage(source, pageIndex, context) : source;
+    const image =
+      source.kind === 'pdf' ? await renderPageAsSource(source, pageIndex, context) : source;
     try {
       const file = await exportImage(image, rotation, limit, pageContext);
       const fileName = name ? buildNumberedName(name, index, pages.length) : buildPageName(page);
@@ -81,24 +83,19 @@ function buildPageName({ source, pageIndex }: SourcePage): string {
     : buildFileName(source.name, JPEG_MIME);
 }
 
-async function renderPage(
+async function renderPageAsSource(
   source: PdfSource,
   pageIndex: number,
   context: OperationContext,
 ): Promise<ImageSource> {
-  const uri = createJobUri(context, 'jpg');
-  const [renderedPage] = await context.services.engine.run(
-    'renderPages',
-    {
-      input: getPdfInput(source),
-      pages: [{ pageIndex, outputUri: uri }],
-      dpi: RENDER_DPI,
-      maxSidePx: MAX_PAGE_SIDE_PX,
-      quality: PAGE_QUALITY,
-    },
-    { signal: context.signal },
-  );
-  return { ...renderedPage, kind: 'image', format: 'jpeg', id: source.id, name: source.name, uri };
+  const options = {
+    pageIndex,
+    dpi: RENDER_DPI,
+    maxSidePx: MAX_PAGE_SIDE_PX,
+    quality: PAGE_QUALITY,
+  };
+  const page = await renderPdfPage(source, options, context);
+  return { ...page, kind: 'image', format: 'jpeg', id: source.id, name: source.name };
 }
 
 function exportImage(
@@ -115,9 +112,5 @@ function exportImage(
   }
   const decodedImage = context.services.images.decode(source, PAGE_BOUNDS_PX);
   const rotatedImage = withImage(decodedImage, (image) => image.transform({ rotation }));
-  return withImage(rotatedImage, (image) =>
-    limit
-      ? encodeImageToLimit(image, { limit, canScale: true }, context)
-      : encodeImageAtQuality(image, { quality: PAGE_QUALITY }, context),
-  );
+  return withImage(rotatedImage, (image) => encodePageImage(image, { limit }, context));
 }

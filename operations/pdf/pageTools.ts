@@ -5,9 +5,8 @@ import { formatPageRange, listPageIndexes, type PageRange } from '@/domain/pageR
 import { listSourcePages, type ImagePageSize, type SourcePage } from '@/domain/sourcePages';
 import type { CopiedPage } from '@/engine/protocol/editJobs';
 
-import { createJobUri, type OperationContext } from '../context';
+import { createJobUri, scaleContext, startItem, type OperationContext } from '../context';
 import { assemblePages, ASSEMBLY_PROGRESS, fitToLimit } from './assemblePages';
-import { scaleContext, startItem } from './itemContext';
 import { buildResultName, getPdfInput, listLossNotices } from './results';
 
 interface LimitOption {

@@ -1,12 +1,19 @@
-import { BYTES_PER_KB } from '@/domain/compressGoal';
+import { BYTES_PER_KB, type SizeLimit } from '@/domain/compressGoal';
 import type { ImageSource } from '@/domain/files';
 import { fitInside, type Size } from '@/domain/geometry';
 import { stripJpegMetadata } from '@/domain/jpegEdits';
 import { isPlainJpeg, readJpegHeader } from '@/domain/jpegHeader';
 import { estimateJpegBytes, scalePixelSize } from '@/domain/jpegSettings';
+import type { DecodedImage } from '@/services/images';
 
 import type { OperationContext } from '../context';
-import { encodeImageToLimit, encodeJpeg, writeJpeg, type JpegFile } from '../image/encodeImage';
+import {
+  encodeImageAtQuality,
+  encodeImageToLimit,
+  encodeJpeg,
+  writeJpeg,
+  type JpegFile,
+} from '../image/encodeImage';
 import { withImage } from '../image/withImage';
 
 /** The long side of A4 at 300 DPI. */
@@ -65,4 +72,15 @@ export async function prepareImage(
       return encodeImageToLimit(image, { limit, canScale: true }, context);
     },
   );
+}
+
+/** Writes a page's JPEG within `limit`, or at PAGE_QUALITY without one. `image` is not released. */
+export function encodePageImage(
+  image: DecodedImage,
+  { limit, dpi }: { limit?: SizeLimit; dpi?: number },
+  context: OperationContext,
+): Promise<JpegFile> {
+  return limit
+    ? encodeImageToLimit(image, { limit, canScale: true, dpi }, context)
+    : encodeImageAtQuality(image, { quality: PAGE_QUALITY, dpi }, context);
 }

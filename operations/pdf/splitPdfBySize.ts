@@ -2,9 +2,8 @@ import { getTargetRange, isOverLimit, type SizeLimit } from '@/domain/compressGo
 import type { PdfSource, ResultFile } from '@/domain/files';
 import { clamp } from '@/domain/geometry';
 import type { PageRange } from '@/domain/pageRanges';
-import { scaleProgress } from '@/domain/progress';
 
-import type { OperationContext } from '../context';
+import { scaleContext, type OperationContext } from '../context';
 import { splitPdf } from './pageTools';
 
 /** Divides `range` into the fewest runs of at most `maxPageCount` pages, of nearly equal length. */
@@ -34,8 +33,8 @@ export async function splitPdfBySize(
 
   // The number of passes is not known, so each takes half of the progress that remains.
   for (let remainder = 1; ranges.length > 0; remainder /= 2) {
-    const onProgress = scaleProgress(context.onProgress, 1 - remainder, 1 - remainder / 2);
-    const files = await splitPdf(source, { ranges, limit }, { ...context, onProgress });
+    const passContext = scaleContext(context, 1 - remainder, 1 - remainder / 2);
+    const files = await splitPdf(source, { ranges, limit }, passContext);
     const nextRanges: PageRange[] = [];
     for (const [index, file] of files.entries()) {
       const isFinal =

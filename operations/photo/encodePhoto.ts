@@ -4,10 +4,9 @@ import type { Size } from '@/domain/geometry';
 import { scalePixelSize } from '@/domain/jpegSettings';
 import { buildPhotoName } from '@/domain/photoOutput';
 import { DEFAULT_DPI, type PhotoRule } from '@/domain/photoRule';
-import { scaleProgress } from '@/domain/progress';
 import type { DecodedImage } from '@/services/images';
 
-import { silenceProgress, type OperationContext } from '../context';
+import { scaleContext, silenceProgress, type OperationContext } from '../context';
 import { encodeImageToLimit } from '../image/encodeImage';
 import { withImage } from '../image/withImage';
 
@@ -26,10 +25,10 @@ export function encodePhoto(
   context: OperationContext,
 ): Promise<PhotoFile> {
   const options = { limit: rule.limit, canScale: false, dpi: rule.dpi ?? DEFAULT_DPI };
-  const onProgress = scaleProgress(context.onProgress, PREPARED_PROGRESS, 1);
+  const encodeContext = scaleContext(context, PREPARED_PROGRESS, 1);
   const silentContext = silenceProgress(context);
   return withImage(pendingImage, async (image) => {
-    let file = await encodeImageToLimit(image, options, { ...context, onProgress });
+    let file = await encodeImageToLimit(image, options, encodeContext);
     for (const scale of SOFTENING_SCALES) {
       if (file.sizeBytes <= getTargetRange(rule.limit).maxBytes) break;
       file = await withImage(softenImage(image, scale), (softImage) =>
