@@ -1,5 +1,6 @@
 import '@/locales';
 
+import { NavigationBar } from 'expo-navigation-bar';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -52,6 +53,7 @@ export function App({ services: deviceServices }: { services: DeviceServices }) 
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
+          <NavigationBar style={isDark ? 'light' : 'dark'} />
           <EngineMount client={services.engine} />
           {startup.status === 'failed' && (
             <AppFailure

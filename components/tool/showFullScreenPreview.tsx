@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,6 +46,7 @@ function FullScreenPreview({
         style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <StatusBar style="light" />
+        <NavigationBar style="light" />
         <Row style={styles.bar}>
           <IconButton
             icon="close"
