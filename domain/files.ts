@@ -72,6 +72,10 @@ export interface ResultFile {
   notices: ResultNotice[];
 }
 
+export function getFileKind({ mime }: { mime: OutputMime }): SourceKind {
+  return mime === PDF_MIME ? 'pdf' : 'image';
+}
+
 export function sumSizeBytes(files: { sizeBytes: number }[]): number {
   return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }

@@ -16,7 +16,7 @@ const SCAN_FIXED_BYTES = 4;
 const DEFAULT_HUFFMAN_IDS = [0x00, 0x01, 0x10, 0x11];
 const AC_CLASS = 0x10;
 
-function check(condition: boolean, subject: string): void {
+function assertValidPart(condition: boolean, subject: string): void {
   if (!condition) throw new AppError('corruptFile', `JPEG has an invalid ${subject}`);
 }
 
@@ -26,7 +26,7 @@ function listQuantizationIds(payload: Uint8Array): number[] {
   for (let offset = 0; offset < payload.length;) {
     const id = payload[offset] & 0x0f;
     offset += 1 + COEFFICIENT_COUNT * (payload[offset] >> 4 ? 2 : 1);
-    check(id < TABLE_SLOT_COUNT && offset <= payload.length, 'quantization table');
+    assertValidPart(id < TABLE_SLOT_COUNT && offset <= payload.length, 'quantization table');
     ids.push(id);
   }
   return ids;
@@ -40,12 +40,15 @@ function listHuffmanIds(payload: Uint8Array): number[] {
     const symbolsOffset = offset + 1 + MAX_CODE_BITS;
     const codeCounts = payload.subarray(offset + 1, symbolsOffset);
     offset = codeCounts.reduce((sum, count) => sum + count, symbolsOffset);
-    check((id & ~AC_CLASS) < TABLE_SLOT_COUNT && offset <= payload.length, 'Huffman table');
+    assertValidPart(
+      (id & ~AC_CLASS) < TABLE_SLOT_COUNT && offset <= payload.length,
+      'Huffman table',
+    );
     // Kraft's inequality. It is strict, because the code of all ones is reserved.
     const codeSpace = codeCounts.reduce((sum, count, index) => sum + count / 2 ** (index + 1), 0);
     const symbols = payload.subarray(symbolsOffset, offset);
     const hasValidSymbols = id >= AC_CLASS || symbols.every((symbol) => symbol <= MAX_DC_SYMBOL);
-    check(codeSpace < 1 && hasValidSymbols, 'Huffman code');
+    assertValidPart(codeSpace < 1 && hasValidSymbols, 'Huffman code');
     ids.push(id);
   }
   return ids;
@@ -55,26 +58,29 @@ function listHuffmanIds(payload: Uint8Array): number[] {
 function listComponentIds(payload: Uint8Array, quantizationIds: number[]): number[] {
   const count = payload[FRAME_PREFIX_BYTES - 1];
   const hasValidLength = payload.length === FRAME_PREFIX_BYTES + 3 * count;
-  check(payload[0] === SAMPLE_BITS && count <= MAX_COMPONENT_COUNT && hasValidLength, 'frame');
+  assertValidPart(
+    payload[0] === SAMPLE_BITS && count <= MAX_COMPONENT_COUNT && hasValidLength,
+    'frame',
+  );
   return Array.from({ length: count }, (_, index) => {
     const [id, sampling, quantizationId] = payload.subarray(FRAME_PREFIX_BYTES + 3 * index);
     const factors = [sampling >> 4, sampling & 0x0f];
     const isSampled = factors.every((factor) => factor >= 1 && factor <= MAX_SAMPLING_FACTOR);
-    check(isSampled && quantizationIds.includes(quantizationId), 'frame component');
+    assertValidPart(isSampled && quantizationIds.includes(quantizationId), 'frame component');
     return id;
   });
 }
 
 /** ITU-T T.81, B.2.3. */
-function checkScan(scan: JpegSegment, componentIds: number[], huffmanIds: number[]): void {
+function assertValidScan(scan: JpegSegment, componentIds: number[], huffmanIds: number[]): void {
   const [, , lengthHigh, lengthLow, count] = scan.bytes;
   const headerBytes = lengthHigh * 256 + lengthLow - 2;
-  check(count > 0 && headerBytes === SCAN_FIXED_BYTES + 2 * count, 'scan');
+  assertValidPart(count > 0 && headerBytes === SCAN_FIXED_BYTES + 2 * count, 'scan');
   for (let index = 0; index < count; index++) {
     const [id, slots] = getPayload(scan).subarray(1 + 2 * index);
     const tableIds = [slots >> 4, AC_CLASS | (slots & 0x0f)];
     const hasTables = tableIds.every((tableId) => huffmanIds.includes(tableId));
-    check(componentIds.includes(id) && hasTables, 'scan component');
+    assertValidPart(componentIds.includes(id) && hasTables, 'scan component');
   }
 }
 
@@ -91,6 +97,6 @@ export function assertValidTables(segments: JpegSegment[], frame: JpegSegment): 
   const huffmanIds = listPayloads(MARKER.huffmanTables).flatMap(listHuffmanIds);
   const componentIds = listComponentIds(getPayload(frame), quantizationIds);
   for (const scan of listSegments(MARKER.startOfScan)) {
-    checkScan(scan, componentIds, [...DEFAULT_HUFFMAN_IDS, ...huffmanIds]);
+    assertValidScan(scan, componentIds, [...DEFAULT_HUFFMAN_IDS, ...huffmanIds]);
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Source } from './files';
-import type { SourcePage } from './sourcePages';
+import { listPageSources, type SourcePage } from './sourcePages';
 
 /** An unfinished scan. It names each source's file and holds nothing else about it: no password. */
 export const scanDraftSchema = z.object({
@@ -22,11 +22,6 @@ export const scanDraftSchema = z.object({
 
 export type ScanDraft = z.infer<typeof scanDraftSchema>;
 export type ScanDraftKey = Pick<ScanDraft, 'id' | 'profileId'>;
-
-/** Each source of `pages` once. */
-export function listPageSources(pages: SourcePage[]): Source[] {
-  return [...new Map(pages.map(({ source }) => [source.id, source])).values()];
-}
 
 export function createScanDraft({ id, profileId }: ScanDraftKey, pages: SourcePage[]): ScanDraft {
   return {

@@ -32,3 +32,8 @@ export function getImagePageLayout(
   const size = { width: rect.width, height: rect.height };
   return { size, rect: { x: 0, y: 0, ...size } };
 }
+
+/** Each source of `pages` once. */
+export function listPageSources(pages: SourcePage[]): Source[] {
+  return [...new Map(pages.map(({ source }) => [source.id, source])).values()];
+}

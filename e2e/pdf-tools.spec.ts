@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { readPdf } from '@/__tests__/support/pdfTools/readPdf';
 
 import { dragTouch, expect, test, type OutputFile, type Phone } from './support';
+import { getHandleCenter } from './support/getHandleCenter';
 import { createPhotoFile, createTextPdfFile, lockPdfFile } from './support/inputFiles';
 import { openPdfTool } from './support/openPdfTool';
 import { tapButton } from './support/tapButton';
@@ -26,15 +27,6 @@ async function runAndSave(page: Page, phone: Phone, fileCount = 1) {
 async function readPageLabels({ bytes }: OutputFile, password?: string) {
   const { pages } = await readPdf(bytes, password);
   return pages.map(({ texts }) => texts[0]?.text ?? 'image');
-}
-
-async function getHandleCenter(page: Page, number: number) {
-  const handle = page.getByTestId(`drag-handle-${number}`);
-  // The trial waits until the handle has stopped moving.
-  await handle.click({ trial: true });
-  const box = await handle.boundingBox();
-  if (!box) throw new Error(`drag handle ${number} is not visible`);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 async function submitPassword(page: Page, password: string) {

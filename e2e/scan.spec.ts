@@ -6,6 +6,7 @@ import { GPS_MARKER_TEXT, readImageMetadata } from '@/__tests__/support/imageFix
 import { readPdf } from '@/__tests__/support/pdfTools/readPdf';
 
 import { dragTouch, expect, test, type InputFile, type Phone } from './support';
+import { getHandleCenter } from './support/getHandleCenter';
 import { createPhotoFile, createTextPdfFile, lockPdfFile } from './support/inputFiles';
 import { tapButton } from './support/tapButton';
 
@@ -34,13 +35,6 @@ async function savePdf(page: Page, phone: Phone) {
   await tapButton(page, t('scan.create', { format: 'PDF' }));
   await tapButton(page, t('result.save', { count: 1 }));
   return (await phone.waitForDownloads())[0].bytes;
-}
-
-async function getHandleCenter(page: Page, number: number) {
-  const handle = page.getByTestId(`drag-handle-${number}`);
-  await handle.click({ trial: true });
-  const box = (await handle.boundingBox())!;
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 const countDraftFiles = async (phone: Phone) =>

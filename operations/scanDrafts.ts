@@ -1,12 +1,7 @@
 import { getErrorCode } from '@/domain/errors';
 import type { PickedFile, Source } from '@/domain/files';
-import {
-  createScanDraft,
-  listPageSources,
-  type ScanDraft,
-  type ScanDraftKey,
-} from '@/domain/scanDraft';
-import type { SourcePage } from '@/domain/sourcePages';
+import { createScanDraft, type ScanDraft, type ScanDraftKey } from '@/domain/scanDraft';
+import { listPageSources, type SourcePage } from '@/domain/sourcePages';
 import { joinUri, type FileService } from '@/services/files';
 import { scanDrafts } from '@/stores/scanDrafts';
 

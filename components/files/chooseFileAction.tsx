@@ -3,10 +3,11 @@ import { t } from 'i18next';
 import { IconGrid } from '@/components/ui/IconGrid';
 import { Sheet } from '@/components/ui/Sheet';
 import { showSheet } from '@/components/ui/showSheet';
+import { sumSizeBytes } from '@/domain/files';
 import { formatSize } from '@/domain/formatSize';
 import type { FileRecord } from '@/domain/records';
 
-import { describeFile, nameFiles } from './describeFile';
+import { describeFile, describeFileNames } from './describeFile';
 
 const FILE_ACTIONS = [
   { action: 'sheet', icon: 'share-variant-outline', tone: 'primary', label: 'common.share' },
@@ -22,13 +23,13 @@ export type FileAction = (typeof FILE_ACTIONS)[number]['action'];
 /** Offers the actions that apply to all of `records`. Resolves to undefined when dismissed. */
 export function chooseFileAction(records: FileRecord[]): Promise<FileAction | undefined> {
   const isSingle = records.length === 1;
-  const totalBytes = records.reduce((sum, record) => sum + record.sizeBytes, 0);
+  const totalBytes = sumSizeBytes(records);
   const subtitle = isSingle ? describeFile(t, records[0]) : formatSize(totalBytes);
   const options = FILE_ACTIONS.filter(({ action }) => isSingle || action !== 'rename').map(
     ({ action, icon, tone, label }) => ({ value: action, icon, tone, title: t(label) }),
   );
   return showSheet((close) => (
-    <Sheet title={nameFiles(t, records)} subtitle={subtitle} onDismiss={close}>
+    <Sheet title={describeFileNames(t, records)} subtitle={subtitle} onDismiss={close}>
       <IconGrid options={options} columnCount={3} iconSize={52} onSelect={close} />
     </Sheet>
   ));

@@ -22,7 +22,7 @@ export function describeFile(t: TFunction, facts: FileSummary): string {
 }
 
 /** The name of a single file, or "3 files". */
-export function nameFiles(t: TFunction, files: { name: string }[]): string {
+export function describeFileNames(t: TFunction, files: { name: string }[]): string {
   return files.length === 1 ? files[0].name : t('common.fileCount', { count: files.length });
 }
 

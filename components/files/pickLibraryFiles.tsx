@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { showSheet, type CloseSheet } from '@/components/ui/showSheet';
-import { PDF_MIME, type SourceKind } from '@/domain/files';
+import { getFileKind, type SourceKind } from '@/domain/files';
 import type { FileRecord } from '@/domain/records';
 import { useLibraryFiles } from '@/hooks/useLibraryFiles';
 
@@ -18,17 +18,13 @@ export interface PickOptions {
   multiple: boolean;
 }
 
-export function getRecordKind(record: Pick<FileRecord, 'mime'>): SourceKind {
-  return record.mime === PDF_MIME ? 'pdf' : 'image';
-}
-
 function LibraryPickerSheet({
   kinds,
   multiple,
   close,
 }: PickOptions & { close: CloseSheet<FileRecord[]> }) {
   const { t } = useTranslation();
-  const records = useLibraryFiles().filter((record) => kinds.includes(getRecordKind(record)));
+  const records = useLibraryFiles().filter((record) => kinds.includes(getFileKind(record)));
   const [selected, setSelected] = useState<FileRecord[]>([]);
 
   function renderRow(record: FileRecord) {

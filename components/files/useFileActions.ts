@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { chooseTool } from '@/components/tool/chooseTool';
 import { showErrorSnackbar, showSnackbar } from '@/components/ui/Snackbar';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
+import { getFileKind } from '@/domain/files';
 import type { FileRecord } from '@/domain/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useProfiles } from '@/hooks/useProfiles';
@@ -14,8 +15,7 @@ import { getDownloadsDirectory, saveToDownloads } from '@/operations/saveResult'
 import { shareFiles } from '@/operations/shareFiles';
 
 import { chooseFileAction, type FileAction } from './chooseFileAction';
-import { describeDownloadsPath, nameFiles } from './describeFile';
-import { getRecordKind } from './pickLibraryFiles';
+import { describeDownloadsPath, describeFileNames } from './describeFile';
 import { promptFileName } from './promptFileName';
 
 /** These wait for the user, not for storage, so they show no spinner. */
@@ -48,12 +48,12 @@ export function useFileActions({ onDone }: { onDone?(): void } = {}) {
         saved.push({ name: await saveToDownloads(resolveUri(record), directory, services) });
       }
       showSnackbar({
-        message: t('library.downloaded', { name: nameFiles(t, saved) }),
+        message: t('library.downloaded', { name: describeFileNames(t, saved) }),
         detail: describeDownloadsPath(directory),
       });
     },
     async useInTool(records) {
-      const toolId = await chooseTool(records.map(getRecordKind), nameFiles(t, records));
+      const toolId = await chooseTool(records.map(getFileKind), describeFileNames(t, records));
       if (!toolId) return;
       navigation.push(toolId, { files: records.map((record) => getRecordFile(files, record)) });
     },
@@ -64,7 +64,7 @@ export function useFileActions({ onDone }: { onDone?(): void } = {}) {
     async delete(records) {
       for (const record of records) await deleteFile(record, files);
       showSnackbar({
-        message: t('library.deleted', { name: nameFiles(t, records) }),
+        message: t('library.deleted', { name: describeFileNames(t, records) }),
         detail: t('library.downloadsCopyStays', { count: records.length }),
         action: {
           label: t('common.undo'),

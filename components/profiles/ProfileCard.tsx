@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeDownloadsPath } from '@/components/files/describeFile';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,7 +33,7 @@ export function ProfileCard({ profile, isBusy, onActivate, onShowActions }: Prof
         role="radio"
         aria-checked={isActive}
         title={name}
-        subtitle={['Downloads', ...getDownloadsDirectory(profile)].join(' / ')}
+        subtitle={describeDownloadsPath(getDownloadsDirectory(profile))}
         leading={
           <View aria-hidden style={[styles.avatar, isActive && styles.activeAvatar]}>
             <Text variant="title" color={isActive ? 'white' : 'primary'} maxFontSizeMultiplier={1}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeDownloadsPath } from '@/components/files/describeFile';
 import { ShareButtons } from '@/components/files/ShareButtons';
 import { SavingForRow } from '@/components/profiles/SavingForRow';
 import { Button } from '@/components/ui/Button';
@@ -54,7 +55,7 @@ export function ResultFooter({ actions, isOver }: { actions: ResultActions; isOv
         <Notice
           tone="success"
           title={t('result.saved')}
-          message={['Downloads', ...actions.downloadsPath].join(' / ')}
+          message={describeDownloadsPath(actions.downloadsPath)}
         />
       )}
       {!isSaved && savedCount > 0 && (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { findToolsForFiles } from '@/constants/tools';
 import { isOverLimit, type SizeLimit } from '@/domain/compressGoal';
-import type { ResultFile, Source } from '@/domain/files';
+import { getFileKind, type ResultFile, type Source } from '@/domain/files';
 import { MAX_FILE_COUNT } from '@/domain/inputLimits';
 
 import { OverLimitCard } from './OverLimitCard';
@@ -60,7 +59,7 @@ export function ResultView({
     </>
   );
   const hasNextTool =
-    results.length <= MAX_FILE_COUNT && findToolsForFiles(results.map(getRecordKind)).length > 0;
+    results.length <= MAX_FILE_COUNT && findToolsForFiles(results.map(getFileKind)).length > 0;
   const nextToolCard = hasNextTool && (
     <Card isList>
       <ListRow

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { getRecordKind } from '@/components/files/pickLibraryFiles';
 import { promptFileName } from '@/components/files/promptFileName';
 import { confirmDiscard } from '@/components/ui/dialogs';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
-import type { ResultFile } from '@/domain/files';
+import { getFileKind, type ResultFile } from '@/domain/files';
 import type { FileRecord } from '@/domain/records';
 import { useAppNavigation, useSlotParams, useToolRoute } from '@/hooks/useAppNavigation';
 import { useBackStep } from '@/hooks/useBackStep';
@@ -112,7 +111,7 @@ export function useResultActions(jobResults: ResultFile[]) {
     share: (target: ShareTarget) =>
       runExclusively(target, () => shareFiles(results, target, services)),
     async openInAnotherTool() {
-      const nextToolId = await chooseTool(results.map(getRecordKind));
+      const nextToolId = await chooseTool(results.map(getFileKind));
       if (!nextToolId) return;
       setIsHandedOver(true);
       const files = results.map(({ uri, name }) => ({ uri, name }));

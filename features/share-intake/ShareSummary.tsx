@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { sumSizeBytes } from '@/domain/files';
 import { formatSize } from '@/domain/formatSize';
 import type { AcceptedFile, ShareContents } from '@/operations/inspectShare';
 
@@ -32,7 +33,7 @@ function ThumbnailStack({ accepted }: { accepted: AcceptedFile[] }) {
 /** The files that a tool will receive, and those that it will not. `accepted` is not empty. */
 export function ShareSummary({ accepted, rejected }: ShareContents) {
   const { t } = useTranslation();
-  const totalBytes = accepted.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const totalBytes = sumSizeBytes(accepted);
   const singleName = accepted.length === 1 ? accepted[0].file.name : undefined;
   return (
     <>

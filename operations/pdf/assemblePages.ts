@@ -1,10 +1,15 @@
 import type { SizeLimit } from '@/domain/compressGoal';
 import { AppError } from '@/domain/errors';
 import { buildFileName } from '@/domain/fileNames';
-import { PDF_MIME, type ResultFile } from '@/domain/files';
+import { PDF_MIME, sumSizeBytes, type ResultFile } from '@/domain/files';
 import { MAX_INPUT_BYTES, MAX_PAGE_COUNT } from '@/domain/inputLimits';
 import { isInTargetRange } from '@/domain/sizeSearch';
-import { getImagePageLayout, type ImagePageSize, type SourcePage } from '@/domain/sourcePages';
+import {
+  getImagePageLayout,
+  listPageSources,
+  type ImagePageSize,
+  type SourcePage,
+} from '@/domain/sourcePages';
 import type { PdfInput } from '@/engine/protocol/documentJobs';
 import type { OutputPage } from '@/engine/protocol/editJobs';
 
@@ -39,9 +44,7 @@ function assertWithinLimits(pages: SourcePage[]): void {
   if (pages.length > MAX_PAGE_COUNT) {
     throw new AppError('tooManyPages', `pageCount ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
   }
-  const pdfs = pages.map(({ source }) => source).filter(({ kind }) => kind === 'pdf');
-  const sizesByUri = new Map(pdfs.map(({ uri, sizeBytes }) => [uri, sizeBytes]));
-  const totalBytes = [...sizesByUri.values()].reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+  const totalBytes = sumSizeBytes(listPageSources(pages).filter(({ kind }) => kind === 'pdf'));
   if (totalBytes > MAX_INPUT_BYTES) {
     throw new AppError('inputsTooLarge', `totalBytes ${totalBytes} exceeds ${MAX_INPUT_BYTES}`);
   }

@@ -2,7 +2,7 @@ import type { SizeLimit } from '@/domain/compressGoal';
 import { buildFileName } from '@/domain/fileNames';
 import { JPEG_MIME, type ImageSource, type PdfSource, type ResultFile } from '@/domain/files';
 import type { Rotation } from '@/domain/geometry';
-import type { SourcePage } from '@/domain/sourcePages';
+import { listPageSources, type SourcePage } from '@/domain/sourcePages';
 
 import { startItem, type OperationContext } from '../context';
 import { compressImage } from '../image/compressImage';
@@ -59,10 +59,10 @@ export async function convertPagesToJpeg(
 }
 
 async function verifyPdfPages(pages: SourcePage[], { services, signal }: OperationContext) {
-  for (const source of new Set(pages.map((page) => page.source))) {
+  for (const source of listPageSources(pages)) {
     if (source.kind !== 'pdf') continue;
     const pageIndexes = pages
-      .filter((page) => page.source === source)
+      .filter((page) => page.source.id === source.id)
       .map((page) => page.pageIndex);
     await services.engine.run(
       'verifyPages',

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PROJECT_DIRECTORY, runExpo } from './runCommand';
+import { PROJECT_ROOT } from '../engine/paths';
+import { runExpo } from './runCommand';
 
 const NON_APP_SOURCE_PATTERN = /^\/(dev|scripts|bench|e2e|__tests__|engine(?!\/protocol))\//;
 
@@ -15,7 +16,7 @@ function readSourcePaths(sourceMapPath: string): string[] {
   const { sections }: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   return sections
     .flatMap(({ map }) => map.sources)
-    .map((source) => source.replace(PROJECT_DIRECTORY, ''));
+    .map((source) => source.replace(PROJECT_ROOT, ''));
 }
 
 /** Builds the bundle and resources with the command that Gradle runs for a release. */
@@ -28,12 +29,12 @@ export function checkBundle(outputDirectory: string): void {
       'export:embed',
       '--platform=android',
       '--dev=false',
-      `--entry-file=${join(PROJECT_DIRECTORY, 'index.ts')}`,
+      `--entry-file=${join(PROJECT_ROOT, 'index.ts')}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
       `--assets-dest=${resourceDirectory}`,
     ],
-    PROJECT_DIRECTORY,
+    PROJECT_ROOT,
   );
 
   const sourcePaths = readSourcePaths(sourceMapPath);
@@ -46,7 +47,7 @@ export function checkBundle(outputDirectory: string): void {
 
   const enginePage = readFileSync(join(resourceDirectory, 'raw/assets_engine.html'));
   assert.ok(
-    enginePage.equals(readFileSync(join(PROJECT_DIRECTORY, 'assets/engine.html'))),
+    enginePage.equals(readFileSync(join(PROJECT_ROOT, 'assets/engine.html'))),
     'raw/assets_engine.html differs from assets/engine.html',
   );
 }

@@ -4,7 +4,8 @@ import { join } from 'node:path';
 
 import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 
-import { PROJECT_DIRECTORY, runAutolinking, runExpo } from './runCommand';
+import { PROJECT_ROOT } from '../engine/paths';
+import { runAutolinking, runExpo } from './runCommand';
 
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
@@ -29,13 +30,9 @@ const EXPECTED_QUERIED_PACKAGES = ['com.whatsapp', 'com.whatsapp.w4b'];
 /** Runs prebuild in a copy of the project. Returns the generated android/app/src directory. */
 function prebuildCopy(copyDirectory: string): string {
   for (const name of PREBUILD_INPUTS) {
-    cpSync(join(PROJECT_DIRECTORY, name), join(copyDirectory, name), { recursive: true });
+    cpSync(join(PROJECT_ROOT, name), join(copyDirectory, name), { recursive: true });
   }
-  symlinkSync(
-    join(PROJECT_DIRECTORY, 'node_modules'),
-    join(copyDirectory, 'node_modules'),
-    'junction',
-  );
+  symlinkSync(join(PROJECT_ROOT, 'node_modules'), join(copyDirectory, 'node_modules'), 'junction');
   runExpo(['prebuild', '--platform', 'android', '--no-install'], copyDirectory);
   return join(copyDirectory, 'android/app/src');
 }

@@ -3,7 +3,7 @@ import { join, relative } from 'node:path';
 
 import ts from 'typescript';
 
-import { PROJECT_DIRECTORY } from './runCommand';
+import { PROJECT_ROOT } from '../engine/paths';
 
 /** The hooks whose inline callbacks the Babel plugin turns into worklets without a directive. */
 const CALLBACK_HOOK_PATTERN = /^use(Animated(Style|Props|Reaction)|DerivedValue|FrameCallback)$/;
@@ -71,7 +71,7 @@ export function findWorkletProblems(program: ts.Program): string[] {
     if (problem) {
       const file = node.getSourceFile();
       const lineNumber = file.getLineAndCharacterOfPosition(node.getStart()).line + 1;
-      problems.push(`${relative(PROJECT_DIRECTORY, file.fileName)}:${lineNumber}: ${problem}`);
+      problems.push(`${relative(PROJECT_ROOT, file.fileName)}:${lineNumber}: ${problem}`);
     }
     const enclosingWorklet = worklet ?? (isWorklet(node) ? node : undefined);
     node.forEachChild((child) => visitNode(child, enclosingWorklet));
@@ -85,11 +85,11 @@ export function findWorkletProblems(program: ts.Program): string[] {
 
 /** The preview and Jest run worklets as plain functions, so neither shows these crashes. */
 export function checkWorklets(): void {
-  const { config } = ts.readConfigFile(join(PROJECT_DIRECTORY, 'tsconfig.json'), ts.sys.readFile);
-  const { options } = ts.parseJsonConfigFileContent(config, ts.sys, PROJECT_DIRECTORY);
-  const program = ts.createProgram([join(PROJECT_DIRECTORY, 'index.ts')], {
+  const { config } = ts.readConfigFile(join(PROJECT_ROOT, 'tsconfig.json'), ts.sys.readFile);
+  const { options } = ts.parseJsonConfigFileContent(config, ts.sys, PROJECT_ROOT);
+  const program = ts.createProgram([join(PROJECT_ROOT, 'index.ts')], {
     ...options,
-    configFilePath: join(PROJECT_DIRECTORY, 'tsconfig.json'),
+    configFilePath: join(PROJECT_ROOT, 'tsconfig.json'),
   });
   assert.deepEqual(findWorkletProblems(program), [], 'worklets would crash on the UI thread');
 }

@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
 
-export const PROJECT_DIRECTORY = join(__dirname, '../..');
+import { PROJECT_ROOT } from '../engine/paths';
 
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 const AUTOLINKING_CLI_PATH = require.resolve('expo/bin/autolinking');
@@ -22,5 +21,5 @@ export function runExpo(args: string[], directory: string): void {
 
 export function runAutolinking<Output>(command: string): Output {
   const args = [AUTOLINKING_CLI_PATH, command, '--platform', 'android', '--json'];
-  return JSON.parse(runNode(args, PROJECT_DIRECTORY));
+  return JSON.parse(runNode(args, PROJECT_ROOT));
 }

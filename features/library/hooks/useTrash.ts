@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { nameFiles } from '@/components/files/describeFile';
+import { describeFileNames } from '@/components/files/describeFile';
 import { confirmAction } from '@/components/ui/dialogs';
 import { dismissSnackbar, showSnackbar } from '@/components/ui/Snackbar';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
@@ -29,7 +29,7 @@ export function useTrash() {
           icon: 'delete-forever-outline',
           tone: 'error',
           title: t('library.trash.purgeTitle'),
-          message: t('library.trash.purgeMessage', { name: nameFiles(t, targets) }),
+          message: t('library.trash.purgeMessage', { name: describeFileNames(t, targets) }),
           confirmLabel: t('library.trash.purge'),
         });
         if (!isConfirmed) return;

@@ -10,8 +10,8 @@ import type { SizeLimit } from '@/domain/compressGoal';
 import { FULL_RECT, type Crop } from '@/domain/crop';
 import type { ResultFile, Source } from '@/domain/files';
 import { replacePage } from '@/domain/pageList';
-import { listDraftPages, listPageSources, type ScanDraft } from '@/domain/scanDraft';
-import { listSourcePages, type SourcePage } from '@/domain/sourcePages';
+import { listDraftPages, type ScanDraft } from '@/domain/scanDraft';
+import { listPageSources, listSourcePages, type SourcePage } from '@/domain/sourcePages';
 import { cropSource, type CropRequest } from '@/operations/photo/cropSource';
 import { openScanDraft } from '@/operations/scanDrafts';
 

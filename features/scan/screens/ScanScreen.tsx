@@ -13,7 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { showErrorSnackbar } from '@/components/ui/Snackbar';
 import { FORMAT_LABELS, PDF_MIME, type OutputMime } from '@/domain/files';
-import { listPageSources } from '@/domain/scanDraft';
+import { listPageSources } from '@/domain/sourcePages';
 import { useLimitForm } from '@/hooks/useLimitForm';
 import { exportScan } from '@/operations/exportScan';
 
