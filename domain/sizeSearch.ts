@@ -20,6 +20,7 @@ export interface SizeSearch<Setting, Output extends Sized> {
   /**
    * The expected output size in bytes: positive, and increasing along the settings. It selects
    * the first setting; later ones need only its ratios, since measured sizes calibrate it.
+   * It is read again before each encode, so it may learn from the earlier ones.
    */
   estimateBytes(setting: Setting): number;
   /** Called at most once for each setting. A rejection ends the search. */
@@ -58,7 +59,6 @@ export async function searchSize<Setting, Output extends Sized>(
   const enoughBytes = Math.max(minBytes, search.limit.maxKB * BYTES_PER_KB * MIN_BUDGET_USE);
   const goalBytes = (enoughBytes + maxBytes) / 2;
   const settings = [...search.settings, ...(search.settingsForMinimum ?? [])];
-  const estimates = settings.map((setting) => search.estimateBytes(setting));
   const topQualityIndex = search.settings.length - 1;
 
   let fitting: Attempt<Output> | undefined;
@@ -67,6 +67,7 @@ export async function searchSize<Setting, Output extends Sized>(
   let highIndex = topQualityIndex;
 
   for (let encodeCount = 0; lowIndex <= highIndex; encodeCount++) {
+    const estimates = settings.map((setting) => search.estimateBytes(setting));
     const index =
       encodeCount < MAX_ESTIMATED_ENCODE_COUNT
         ? clamp(estimateIndex(estimates, goalBytes, fitting, oversized), lowIndex, highIndex)

@@ -1,5 +1,7 @@
 import type { Size } from '@/domain/geometry';
 
+import { allocateBytes } from './bufferPool';
+
 export const RGBA_CHANNEL_COUNT = 4;
 
 /** 8-bit RGBA pixels in row-major order, top row first, with no row padding. */
@@ -8,7 +10,8 @@ export interface RgbaImage extends Size {
 }
 
 export function createRgbaImage({ width, height }: Size): RgbaImage {
-  return { width, height, data: new Uint8ClampedArray(width * height * RGBA_CHANNEL_COUNT) };
+  const { buffer, length } = allocateBytes(width * height * RGBA_CHANNEL_COUNT);
+  return { width, height, data: new Uint8ClampedArray(buffer, 0, length) };
 }
 
 /** One little-endian word for each pixel: red in the lowest byte, alpha in the highest. */

@@ -4,6 +4,7 @@ import { clamp, POINTS_PER_INCH, type Size } from '@/domain/geometry';
 
 import { deleteKeys, getValue } from '../document/dictValues';
 import { savePdf } from '../document/savePdf';
+import { MAX_RENDER_PIXEL_COUNT } from '../pdfium/render';
 import type { RgbaImage } from '../rgbaImage';
 import { createLayersForm } from '../scan/layers/layersForm';
 import { decodePdfImage } from './decodePdfImage';
@@ -14,12 +15,13 @@ import {
   type Raster,
   type RasterEncoding,
   type RasterPlan,
+  sumBy,
 } from './rasterPlan';
 
 /** A smaller image saves little, and is often a QR code or a logo that must stay sharp. */
 const MIN_IMAGE_BYTES = 3000;
-/** Holds a 12 MP photo. An image beyond it is decoded again for each pass. */
-const DECODE_CACHE_BYTES = 50_000_000;
+/** One camera photo. A file with more is decoded again for each pass, to bound its memory. */
+const MAX_CACHED_PIXEL_COUNT = MAX_RENDER_PIXEL_COUNT;
 const MAX_JPEG_SIDE_PX = 65_500;
 
 function getSizeAtDpi({ sizePx, displayedSizePt }: PdfImage, dpi: number): Size {
@@ -33,15 +35,11 @@ function getSizeAtDpi({ sizePx, displayedSizePt }: PdfImage, dpi: number): Size 
 
 function createCachingDecoder() {
   const cache = new Map<PdfImage, RgbaImage>();
-  let cachedBytes = 0;
   return async (image: PdfImage) => {
     const cached = cache.get(image);
     if (cached) return cached;
     const pixels = await decodePdfImage(image);
-    if (pixels && cachedBytes + pixels.data.length <= DECODE_CACHE_BYTES) {
-      cache.set(image, pixels);
-      cachedBytes += pixels.data.length;
-    }
+    if (pixels) cache.set(image, pixels);
     return pixels;
   };
 }
@@ -75,12 +73,17 @@ export function createImagePlan(
   currentBytes: number,
 ): RasterPlan {
   const images = allImages.filter(({ stream }) => stream.contents.length >= MIN_IMAGE_BYTES);
-  const decodeImage = createCachingDecoder();
+  const pixelCount = sumBy(images, ({ sizePx }) =>
+    Math.min(sizePx.width * sizePx.height, MAX_RENDER_PIXEL_COUNT),
+  );
+  const isCached = pixelCount <= MAX_CACHED_PIXEL_COUNT;
+  const decodeImage = isCached ? createCachingDecoder() : decodePdfImage;
   const rasters = images.map((image): Raster => ({
     currentBytes: image.stream.contents.length,
     sizePt: image.displayedSizePt,
     allowsLayers: allowsLayers(image),
     getSizePx: (dpi) => getSizeAtDpi(image, dpi),
+    isCached,
     getPixels: () => decodeImage(image),
   }));
 

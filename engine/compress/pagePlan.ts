@@ -50,6 +50,7 @@ export function createPagePlan(document: PdfiumDocument): RasterPlan {
       sizePt: getReadingSize(sizePt, sizePt),
       allowsLayers: true,
       getSizePx: (dpi) => getRenderSize(getReadingSize(sizePt, sizePt), dpi),
+      isCached: false,
       getPixels: async (sizePx) => renderPage(document, pageIndex, sizePx),
     })),
     fixedBytes: FILE_OVERHEAD_BYTES + PAGE_OVERHEAD_BYTES * pageSizes.length,

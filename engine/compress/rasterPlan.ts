@@ -18,6 +18,8 @@ export interface Raster {
   getSizePx(dpi: number): Size;
   /** At `sizePx` or any larger size. Null if it cannot be decoded. */
   getPixels(sizePx: Size): Promise<RgbaImage | null>;
+  /** True if `getPixels` keeps its result for the next call. Otherwise the caller owns it. */
+  isCached: boolean;
 }
 
 export interface EncodedRaster extends Size {

@@ -1,15 +1,12 @@
 import { POINTS_PER_INCH, convertMmToPt } from '@/domain/geometry';
 
+import { recycleBuffers } from '../bufferPool';
 import { estimateScanBytes } from '../jpeg/estimateScanBytes';
 import { resizeImage } from '../resizeImage';
 import type { RgbaImage } from '../rgbaImage';
-import { analyzeScan, type ScanAnalysis } from '../scan/analysis/analyzeScan';
-import {
-  createLayerEncoder,
-  estimateLayerBytes,
-  type ScanLayers,
-} from '../scan/layers/encodeLayers';
-import { encodeRaster, type Raster, type RasterEncoding } from './rasterPlan';
+import { analyzeScan, releaseScan, type ScanAnalysis } from '../scan/analysis/analyzeScan';
+import { LayerEncoder } from '../scan/layers/encodeLayers';
+import { encodeRaster, type Raster, type RasterEncoding, sumBy } from './rasterPlan';
 import { createSearchSettings } from './rasterSettings';
 
 /** The resolution at which a page is rendered for analysis, and to which a finer scan is reduced. */
@@ -38,9 +35,10 @@ export interface ScalableRaster {
   isScan: boolean;
   /** The resolution that its smallest print would need in a JPEG, or 0. */
   smallPrintDpi: number;
-  floor: SizedEncoding;
   estimateBytes(detail: number): number;
   encode(detail: number): Promise<SizedEncoding>;
+  /** Call it after the last `encode`. */
+  release?(): void;
 }
 
 /** True if the raster's geometry is that of a scanned page or card. */
@@ -56,7 +54,9 @@ export function mayBeScan({ allowsLayers, sizePt, getSizePx }: Raster): boolean 
 export async function prepareRaster(raster: Raster): Promise<ScalableRaster> {
   const pixels = await raster.getPixels(raster.getSizePx(ANALYSIS_DPI));
   const scan = pixels && mayBeScan(raster) ? analyzeRaster(raster, pixels) : null;
-  return scan ? prepareScan(raster, scan) : preparePicture(raster, pixels);
+  if (!pixels || !scan) return preparePicture(raster, pixels);
+  if (!raster.isCached) recycleBuffers(pixels.data);
+  return prepareScan(raster, scan);
 }
 
 function analyzeRaster({ sizePt, getSizePx }: Raster, pixels: RgbaImage): ScanAnalysis | null {
@@ -67,45 +67,46 @@ function analyzeRaster({ sizePt, getSizePx }: Raster, pixels: RgbaImage): ScanAn
   return analyzeScan(image, getDpi(image));
 }
 
-async function prepareScan(raster: Raster, scan: ScanAnalysis): Promise<ScalableRaster> {
-  const encodeLayers = createLayerEncoder(scan);
+function prepareScan(raster: Raster, scan: ScanAnalysis): ScalableRaster {
+  const encoder = new LayerEncoder(scan);
   const overheadBytes = LAYERS_OVERHEAD_BYTES + PATCH_OVERHEAD_BYTES * scan.patches.length;
-  const measure = (layers: ScanLayers) => {
-    const streams = [layers.mask, layers.paper, layers.ink, ...layers.patches];
-    const sizeBytes = streams.reduce((sum, { bytes }) => sum + bytes.length, overheadBytes);
-    return keepSmaller(raster, layers, sizeBytes);
-  };
-  const floorLayers = await encodeLayers(0);
   return {
     isScan: true,
+    release: () => releaseScan(scan),
     smallPrintDpi: JPEG_DPI_PER_MASK_DPI * scan.glyphDpi,
-    floor: measure(floorLayers),
     estimateBytes: (detail) =>
-      Math.min(raster.currentBytes, overheadBytes + estimateLayerBytes(scan, floorLayers, detail)),
-    encode: async (detail) => measure(await encodeLayers(detail)),
+      Math.min(raster.currentBytes, overheadBytes + encoder.estimateBytes(detail)),
+    async encode(detail) {
+      const layers = await encoder.encode(detail);
+      const streams = [layers.mask, layers.paper, layers.ink, ...layers.patches];
+      return keepSmaller(
+        raster,
+        layers,
+        overheadBytes + sumBy(streams, ({ bytes }) => bytes.length),
+      );
+    },
   };
 }
 
-async function preparePicture(raster: Raster, pixels: RgbaImage | null): Promise<ScalableRaster> {
+function preparePicture(raster: Raster, pixels: RgbaImage | null): ScalableRaster {
   const getSetting = (detail: number) =>
     PICTURE_SETTINGS[Math.round(detail * (PICTURE_SETTINGS.length - 1))];
-  const reduced = pixels && resizeImage(pixels, raster.getSizePx(getSetting(1).dpi));
-  const reducedRaster = { ...raster, getPixels: async () => reduced };
-  const encode = async (detail: number) => {
-    const encoded = await encodeRaster(reducedRaster, getSetting(detail));
-    return keepSmaller(raster, encoded, encoded?.jpeg.length ?? Infinity);
-  };
   const estimateTypicalBytes = (detail: number) =>
     estimateScanBytes(raster.getSizePx(getSetting(detail).dpi), getSetting(detail).quality);
-  const floor = await encode(0);
-  const calibration = floor.sizeBytes / estimateTypicalBytes(0);
+  const reduced = pixels && resizeImage(pixels, raster.getSizePx(getSetting(1).dpi));
+  const reducedRaster = { ...raster, getPixels: async () => reduced };
+  let calibration = 1;
   return {
     isScan: false,
     smallPrintDpi: 0,
-    floor,
     estimateBytes: (detail) =>
       Math.min(raster.currentBytes, calibration * estimateTypicalBytes(detail)),
-    encode,
+    async encode(detail) {
+      const encoded = await encodeRaster(reducedRaster, getSetting(detail));
+      const sizeBytes = encoded?.jpeg.length ?? Infinity;
+      calibration = sizeBytes / estimateTypicalBytes(detail);
+      return keepSmaller(raster, encoded, sizeBytes);
+    },
   };
 }
 

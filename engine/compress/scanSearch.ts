@@ -21,8 +21,8 @@ const SHARP_JPEG_FLOOR_RATIO = 8;
 /** From this many it is readable, and better if the best layers leave part of the budget unused. */
 const READABLE_JPEG_FLOOR_RATIO = 3;
 const MIN_BUDGET_USE = 0.87;
-/** Five A4 pages. A batch's analyses are in memory together, at about 1.5 bytes a pixel. */
-const MAX_BATCH_PIXEL_COUNT = 45_000_000;
+/** Four A4 pages. A batch's analyses are in memory together, at about 1.5 bytes a pixel. */
+const MAX_BATCH_PIXEL_COUNT = 36_000_000;
 /** Neighbouring details are closer in size than the width of the search's target range. */
 const DETAILS = Array.from({ length: 61 }, (_, index) => index / 60);
 /** The part of a batch's time that decoding and analysis take. */
@@ -31,9 +31,8 @@ const PREPARATION_PROGRESS = 0.7;
 /** The PDF, or where JPEG alone is better, the resolution that the smallest print needs in it. */
 export type ScanOutcome = { bytes: Uint8Array } | { smallPrintDpi: number };
 
-interface Result {
-  floor: SizedEncoding;
-  chosen: SizedEncoding;
+interface Result extends SizedEncoding {
+  detail: number;
 }
 
 /**
@@ -71,7 +70,7 @@ export async function searchScanPlan(
     }
     const share = sumBy(batch, getA4Area) / sumBy(rasters.slice(results.length), getA4Area);
     const budgetBytes = remainingBytes * share;
-    const floorRatio = budgetBytes / sumSizes(scalables.map(({ floor }) => floor));
+    const floorRatio = budgetBytes / sumBy(scalables, (scalable) => scalable.estimateBytes(0));
     // The first batch decides for the file, so that no work is done twice on a long one.
     const useJpeg = { smallPrintDpi: Math.max(...scalables.map((item) => item.smallPrintDpi)) };
     const isFirst = results.length === 0;
@@ -80,12 +79,13 @@ export async function searchScanPlan(
     if (allowsJpeg && floorRatio >= SHARP_JPEG_FLOOR_RATIO) return useJpeg;
 
     const chosen = await encodeBatch(scalables, budgetBytes, control);
+    scalables.forEach((scalable) => scalable.release?.());
     const isBudgetUnused = sumSizes(chosen) < MIN_BUDGET_USE * budgetBytes;
     if (allowsJpeg && isBudgetUnused && floorRatio >= READABLE_JPEG_FLOOR_RATIO) return useJpeg;
-    results.push(...scalables.map(({ floor }, index) => ({ floor, chosen: chosen[index] })));
+    results.push(...chosen);
     remainingBytes -= sumSizes(chosen);
   }
-  return { bytes: await buildWithin(plan, results, maxBytes) };
+  return { bytes: await buildWithin(plan, results, maxBytes, control) };
 }
 
 function sumSizes(encodings: SizedEncoding[]): number {
@@ -130,16 +130,16 @@ async function encodeBatch(
   scalables: ScalableRaster[],
   budgetBytes: number,
   control: JobControl,
-): Promise<SizedEncoding[]> {
+): Promise<Result[]> {
   const { output } = await searchSize({
     limit: { maxKB: Math.max(1, budgetBytes) / 1000 },
     settings: DETAILS,
     estimateBytes: (detail) => sumBy(scalables, (scalable) => scalable.estimateBytes(detail)),
     async encode(detail) {
-      const encodings: SizedEncoding[] = [];
+      const encodings: Result[] = [];
       for (const scalable of scalables) {
         await control.yieldControl();
-        encodings.push(detail === 0 ? scalable.floor : await scalable.encode(detail));
+        encodings.push({ ...(await scalable.encode(detail)), detail });
       }
       return { encodings, sizeBytes: sumSizes(encodings) };
     },
@@ -148,17 +148,22 @@ async function encodeBatch(
 }
 
 /** A late batch may need more than its share for its floor. Earlier rasters then drop to theirs. */
-async function buildWithin(plan: RasterPlan, results: Result[], maxBytes: number) {
-  const getSpareBytes = ({ chosen, floor }: Result) => chosen.sizeBytes - floor.sizeBytes;
+async function buildWithin(
+  plan: RasterPlan,
+  results: Result[],
+  maxBytes: number,
+  control: JobControl,
+) {
   for (;;) {
-    const bytes = await plan.buildPdf(results.map(({ chosen }) => chosen.encoding));
-    const reducible = results.filter((result) => getSpareBytes(result) > 0);
+    const bytes = await plan.buildPdf(results.map(({ encoding }) => encoding));
     let excessBytes = bytes.length - maxBytes;
-    if (excessBytes <= 0 || reducible.length === 0) return bytes;
-    for (const result of reducible) {
-      if (excessBytes <= 0) break;
-      excessBytes -= getSpareBytes(result);
-      result.chosen = result.floor;
+    if (excessBytes <= 0 || results.every(({ detail }) => detail === 0)) return bytes;
+    for (const [index, { detail, sizeBytes }] of results.entries()) {
+      if (detail === 0 || excessBytes <= 0) continue;
+      await control.yieldControl();
+      const floor = await (await prepareRaster(plan.rasters[index])).encode(0);
+      results[index] = { ...floor, detail: 0 };
+      excessBytes -= sizeBytes - floor.sizeBytes;
     }
   }
 }

@@ -5,11 +5,18 @@ import { getPdfium, viewHeap } from './runtime';
 /** By FPDFBitmap_GetFormat: gray, BGR, BGRx, BGRA. */
 const BYTES_PER_PIXEL: Record<number, number> = { 1: 1, 2: 3, 3: 4, 4: 4 };
 
+const OPAQUE = 255 << 24;
+
 function copyRow(source: Uint8Array, bytesPerPixel: number, target: Int32Array): void {
-  const greenOffset = bytesPerPixel === 1 ? 0 : 1;
-  for (let x = 0, offset = 0; x < target.length; x++, offset += bytesPerPixel) {
-    const red = source[offset + 2 * greenOffset];
-    target[x] = red | (source[offset + greenOffset] << 8) | (source[offset] << 16) | (255 << 24);
+  if (bytesPerPixel === 1) {
+    for (let x = 0; x < target.length; x++) target[x] = (source[x] * 0x010101) | OPAQUE;
+    return;
+  }
+  // A big-endian word that ends at a pixel's red is its RGB in little-endian order.
+  const view = new DataView(source.buffer, source.byteOffset, source.length);
+  target[0] = (source[0] << 16) | (source[1] << 8) | source[2] | OPAQUE;
+  for (let x = 1, offset = bytesPerPixel - 1; x < target.length; x++, offset += bytesPerPixel) {
+    target[x] = view.getInt32(offset) | OPAQUE;
   }
 }
 

@@ -1,5 +1,7 @@
 import type { Size } from '@/domain/geometry';
 
+import { allocateBytes } from '../bufferPool';
+
 const MAX_PERCENTILE_SAMPLES = 4096;
 
 /** One 8-bit sample per pixel, in rows from the top. */
@@ -8,7 +10,7 @@ export interface Plane extends Size {
 }
 
 export function createPlane({ width, height }: Size): Plane {
-  return { width, height, data: new Uint8Array(width * height) };
+  return { width, height, data: allocateBytes(width * height) };
 }
 
 export function mapPlane(plane: Plane, map: (value: number, index: number) => number): Plane {

@@ -1,3 +1,4 @@
+import { recycleBuffers, withScratchBuffers } from '../../bufferPool';
 import type { RgbaImage } from '../../rgbaImage';
 import { createColourSource, type ColourSource } from '../layers/colourSource';
 import { BLANK_CELL, EDGE_CELL, SOLID_CELL, type InkSource } from '../layers/resampleInk';
@@ -25,6 +26,8 @@ const INK_ERROR_PER_PIXEL = 100;
 /** Everything that the layers need, at any level of detail. It holds no reference to the source. */
 export interface ScanAnalysis extends InkSource, LegibilityFloor {
   dpi: number;
+  /** The area of the edge cells, which predicts the mask's size. */
+  edgeAreaMm2: number;
   paper: ColourSource;
   ink: ColourSource;
   patches: Patch[];
@@ -32,6 +35,29 @@ export interface ScanAnalysis extends InkSource, LegibilityFloor {
 
 /** Separates a scanned page into ink, paper and patches. Null where one JPEG is better. */
 export function analyzeScan(image: RgbaImage, dpi: number): ScanAnalysis | null {
+  return withScratchBuffers(
+    () => separateLayers(image, dpi),
+    (scan) => (scan ? listArrays(scan) : []),
+  );
+}
+
+/** Recycles the buffers of `scan`, which is then unusable. */
+export function releaseScan(scan: ScanAnalysis): void {
+  recycleBuffers(...listArrays(scan));
+}
+
+function listArrays({ coverage, cellKinds, paper, ink, patches }: ScanAnalysis) {
+  const images = [
+    coverage,
+    cellKinds,
+    ...paper.pyramid,
+    ...ink.pyramid,
+    ...patches.map(({ image }) => image),
+  ];
+  return images.map(({ data }) => data);
+}
+
+function separateLayers(image: RgbaImage, dpi: number): ScanAnalysis | null {
   const page = samplePage(image, dpi);
   const regions = findSolidRegions(page);
   const foreground = extractForeground(page, regions);
@@ -55,16 +81,24 @@ export function analyzeScan(image: RgbaImage, dpi: number): ScanAnalysis | null 
   }
   const patches = rects.map((rect) => cutPatch(rect, page, foreground, colours));
   const { nearInk, paper, ink } = colours;
+  const cellKinds = classifyCells(page, foreground, colours);
   return {
     dpi,
     ...findLegibilityFloor(page, glyphs, nearInk),
     coverage,
     cellPx: page.cellPx,
-    cellKinds: classifyCells(page, foreground, colours),
+    cellKinds,
+    edgeAreaMm2: countCells(cellKinds, EDGE_CELL) / page.cellsPerMm ** 2,
     paper: createColourSource(paper, PAPER_ERROR_PER_PIXEL),
     ink: createColourSource(ink, INK_ERROR_PER_PIXEL),
     patches,
   };
+}
+
+function countCells({ data }: Plane, kind: number): number {
+  let count = 0;
+  for (let cell = 0; cell < data.length; cell++) count += Number(data[cell] === kind);
+  return count;
 }
 
 function classifyCells(

@@ -1,3 +1,4 @@
+import { allocateFloats } from '../../bufferPool';
 import { createRgbaImage } from '../../rgbaImage';
 import { halveWeightedImage } from '../layers/colourSource';
 import { shrinkAndInpaint, type WeightedImage } from '../layers/inpaint';
@@ -35,7 +36,8 @@ export function separateColours(
 ): SeparatedColours {
   const inkAreas = countInkPixels(page, foreground.coverage, components);
   const nearInk = dilatePlane(inkAreas, 1);
-  const paper = { ...page.cellColours, data: page.cellColours.data.slice() };
+  const paper = createRgbaImage(page.cellColours);
+  paper.data.set(page.cellColours.data);
   for (let cell = 0; cell < nearInk.data.length; cell++) {
     const isInk = nearInk.data[cell] > 0 && foreground.cellCoverage.data[cell] > EDGE_COVERAGE;
     paper.data[cell * 4 + 3] = isInk ? 0 : 255;
@@ -99,7 +101,7 @@ function solveInkColours(
   inkAreas: Plane,
 ): WeightedImage {
   const ink = createRgbaImage(getGridSize(paper, 2));
-  const sums = new Float32Array(ink.data.length);
+  const sums = allocateFloats(ink.data.length);
   for (let y = 0, cell = 0; y < paper.height; y++) {
     const smoothRow = Math.floor(y / SMOOTH_PAPER_CELLS) * smoothPaper.width;
     for (let x = 0; x < paper.width; x++, cell++) {

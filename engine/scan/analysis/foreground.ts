@@ -66,6 +66,7 @@ export function extractForeground(page: SampledPage, regions: SolidRegions): For
   const grain = createPlane(paper);
   for (let cellY = 0, index = 0; cellY < paper.height; cellY++) {
     for (let cellX = 0; cellX < paper.width; cellX++, index++) {
+      if (inkContrast.data[index] < MIN_INK_SHARE * FAINT_CONTRAST.levels) continue;
       const level = paper.data[index];
       const minimum = isNearFaintWriting(cellX, cellY) ? FAINT_CONTRAST : STRONG_CONTRAST;
       const textureContrast = Math.min(TEXTURE_MARGIN * texture.data[index], level);

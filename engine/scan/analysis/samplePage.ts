@@ -73,29 +73,27 @@ function readCells(image: RgbaImage, cellPx: number) {
     const rowCount = Math.min(cellPx, height - top);
     for (let left = 0; left < width; left += cellPx, cellIndex++) {
       const columnCount = Math.min(cellPx, width - left);
-      let redSum = 0;
+      // Red in the low 16 bits and blue in the high.
+      let redBlueSums = 0;
       let greenSum = 0;
-      let blueSum = 0;
       let minimum = 255;
       let maximum = 0;
       for (let y = top; y < top + rowCount; y++) {
         for (let index = y * width + left, end = index + columnCount; index < end; index++) {
-          const red = words[index] & 0xff;
-          const green = (words[index] >> 8) & 0xff;
-          const blue = (words[index] >> 16) & 0xff;
-          const brightness = getBrightness(red, green, blue);
+          const word = words[index];
+          const green = (word >> 8) & 0xff;
+          const brightness = getBrightness(word & 0xff, green, (word >> 16) & 0xff);
           brightnesses[index] = brightness;
           minimum = getMinimum(minimum, brightness);
           maximum = getMaximum(maximum, brightness);
-          redSum += red;
+          redBlueSums = (redBlueSums + (word & 0xff00ff)) | 0;
           greenSum += green;
-          blueSum += blue;
         }
       }
       const weight = 1 / (rowCount * columnCount);
-      colours[cellIndex * 4] = redSum * weight;
+      colours[cellIndex * 4] = (redBlueSums & 0xffff) * weight;
       colours[cellIndex * 4 + 1] = greenSum * weight;
-      colours[cellIndex * 4 + 2] = blueSum * weight;
+      colours[cellIndex * 4 + 2] = (redBlueSums >> 16) * weight;
       cellRanges.data[cellIndex] = maximum - minimum;
     }
   }

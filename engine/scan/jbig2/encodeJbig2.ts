@@ -1,5 +1,5 @@
 import { MqEncoder } from './mqEncoder';
-import { ADAPTIVE_PIXEL, findRunEnd, SYMBOL_COUNT, type SymbolMap } from './symbols';
+import { ADAPTIVE_PIXEL, SYMBOL_COUNT, type SymbolMap } from './symbols';
 
 // Segment types, from ITU-T T.88, 7.3.
 const PAGE_INFORMATION = 48;
@@ -44,6 +44,21 @@ function encodePixels({ width, height, stride, symbols }: SymbolMap): Uint8Array
     }
   }
   return encoder.finish();
+}
+
+/** The index after the run of equal symbols that starts at `start`, at most `end`. */
+function findRunEnd(symbols: Uint16Array, start: number, end: number): number {
+  const symbol = symbols[start];
+  let index = start + 1;
+  if (symbol === 0) {
+    while (
+      index + 4 <= end &&
+      (symbols[index] | symbols[index + 1] | symbols[index + 2] | symbols[index + 3]) === 0
+    )
+      index += 4;
+  }
+  while (index < end && symbols[index] === symbol) index++;
+  return index;
 }
 
 function createSegmentHeader(segmentNumber: number, type: number, dataLength: number): number[] {

@@ -1,10 +1,10 @@
-import { findRunEnd, SYMBOL_COUNT, SYMBOL_PIXELS, type SymbolMap } from './symbols';
+import { SYMBOL_COUNT, SYMBOL_PIXELS, type SymbolMap } from './symbols';
 
 /** The pixels that may take either value, because the source is close to the threshold there. */
 export interface AmbiguousPixels {
-  indices: number[];
+  indices: Int32Array;
   /** For each index, the distortion of a 0 minus the distortion of a 1, in units of coded bits. */
-  biases: number[];
+  biases: Float32Array;
 }
 
 /** A pixel whose flip would cost more than this is settled, and later passes skip it. */
@@ -20,13 +20,12 @@ const NEW_CONTEXT_BITS = 3;
  * regular instead of noisy, and no other pixel changes.
  */
 export function optimizeSymbols(
-  { symbols, stride }: SymbolMap,
+  { symbols, counts, stride }: SymbolMap,
   { indices, biases }: AmbiguousPixels,
   passCount: number,
 ): void {
   // The pixel at `index` is bit `n` of the symbol at `index + offsets[n]`.
   const offsets = Int32Array.from(SYMBOL_PIXELS, ([x, y]) => -(y * stride + x));
-  const counts = countSymbols(symbols);
   const isSettled = new Uint8Array(indices.length);
   for (let pass = 0; pass < passCount; pass++) {
     const { presentBits, addedBits } = estimateSymbolBits(counts);
@@ -46,16 +45,6 @@ export function optimizeSymbols(
       }
     }
   }
-}
-
-function countSymbols(symbols: Uint16Array): Int32Array {
-  const counts = new Int32Array(SYMBOL_COUNT);
-  for (let start = 0; start < symbols.length;) {
-    const end = findRunEnd(symbols, start, symbols.length);
-    counts[symbols[start]] += end - start;
-    start = end;
-  }
-  return counts;
 }
 
 /** By symbol: the coded size of one of its occurrences, and of one more. */

@@ -1,5 +1,7 @@
 import type { Size } from '@/domain/geometry';
 
+import { allocateBytes } from '../../bufferPool';
+
 /** Blank columns and rows after the image, so that the template needs no bounds check. */
 const PADDING_PX = 4;
 
@@ -16,6 +18,8 @@ export interface Bitmap extends Size {
 export interface SymbolMap extends Size {
   stride: number;
   symbols: Uint16Array;
+  /** The number of occurrences of each symbol. */
+  counts: Int32Array;
 }
 
 /** The template's movable pixel, at its nominal position, for which decoders have a fast path. */
@@ -35,11 +39,12 @@ const SHIFTED_BITS = 0b1110_111110_1110;
 
 export function createBitmap({ width, height }: Size): Bitmap {
   const stride = width + PADDING_PX;
-  return { width, height, stride, bits: new Uint8Array(stride * (height + PADDING_PX)) };
+  return { width, height, stride, bits: allocateBytes(stride * (height + PADDING_PX)) };
 }
 
 export function computeSymbols({ width, height, stride, bits }: Bitmap): SymbolMap {
-  const symbols = new Uint16Array(bits.length);
+  const symbols = new Uint16Array(allocateBytes(2 * bits.length).buffer, 0, bits.length);
+  const counts = new Int32Array(SYMBOL_COUNT);
   const words = new DataView(bits.buffer);
   const upperOffset = stride - 3;
   const topOffset = 2 * stride - 2;
@@ -61,21 +66,8 @@ export function computeSymbols({ width, height, stride, bits }: Bitmap): SymbolM
     const top = index >= topOffset ? bits[index - topOffset] : 0;
     symbol = ((symbol << 1) & SHIFTED_BITS) | bits[index] | (upper << 4) | (top << 10);
     symbols[index] = symbol;
+    counts[symbol]++;
   }
-  return { width, height, stride, symbols };
-}
-
-/** The index after the run of equal symbols that starts at `start`, at most `end`. */
-export function findRunEnd(symbols: Uint16Array, start: number, end: number): number {
-  const symbol = symbols[start];
-  let index = start + 1;
-  if (symbol === 0) {
-    while (
-      index + 4 <= end &&
-      (symbols[index] | symbols[index + 1] | symbols[index + 2] | symbols[index + 3]) === 0
-    )
-      index += 4;
-  }
-  while (index < end && symbols[index] === symbol) index++;
-  return index;
+  counts[0] += symbols.length - counts.reduce((sum, count) => sum + count);
+  return { width, height, stride, symbols, counts };
 }

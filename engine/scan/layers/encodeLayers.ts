@@ -1,5 +1,6 @@
 import { clamp, MM_PER_INCH, type Rect, type Size } from '@/domain/geometry';
 
+import { recycleBuffers } from '../../bufferPool';
 import { encodeJpeg, type JpegOptions } from '../../jpeg/encodeJpeg';
 import { estimateScanBytes } from '../../jpeg/estimateScanBytes';
 import type { ScanAnalysis } from '../analysis/analyzeScan';
@@ -7,7 +8,7 @@ import type { ColourSource } from './colourSource';
 import { shrinkAndInpaint, type WeightedImage } from './inpaint';
 import { interpolate, scaleSize, type Range } from './interpolate';
 import { encodeMask } from './mask';
-import { getMaskDetail, planMask } from './maskSettings';
+import { estimateMaskBytes, getMaskDetail, planMask } from './maskSettings';
 
 export interface EncodedLayer extends Size {
   bytes: Uint8Array;
@@ -36,55 +37,87 @@ const PATCH_QUALITY: Range = [40, 85];
 const PAPER_QUALITY: Range = [60, 92];
 const INK_QUALITY: Range = [50, 85];
 
-/** Typical sizes, for the estimate. */
-const JPEG_HEADER_BYTES = 320;
-const MASK_DPI_EXPONENT = 1.25;
+/** For the first estimate: a layer's size relative to a whole scan of as many pixels. */
+const TYPICAL_COMPLEXITY = { paper: 0.17, ink: 0.5, patch: 0.45 };
+const JPEG_HEADER_BYTES = 300;
 
 interface JpegPlan extends JpegOptions {
   image: WeightedImage;
   size: Size;
+  kind: keyof typeof TYPICAL_COMPLEXITY;
+}
+
+interface Measurement {
+  detail: number;
+  /** Each layer's size at `detail`, relative to its typical size. */
+  ratios: number[];
 }
 
 /** Encodes one analysed scan at any `detail`, from 0, the legibility floor, to 1. */
-export function createLayerEncoder(scan: ScanAnalysis) {
-  const masks = new Map<number, EncodedLayer>();
-  return async (detail: number): Promise<ScanLayers> => {
+export class LayerEncoder {
+  private readonly scan: ScanAnalysis;
+  /** By mask detail. The mask is the slow layer, and a range of details shares it. */
+  private readonly masks = new Map<number, EncodedLayer>();
+  /** In order of detail. */
+  private readonly measurements: Measurement[] = [];
+
+  constructor(scan: ScanAnalysis) {
+    this.scan = scan;
+  }
+
+  /** The expected bytes of the layers' data. Each `encode` makes it more accurate. */
+  estimateBytes(detail: number): number {
+    const typicalSizes = estimateLayerSizes(this.scan, detail);
+    const lower = this.measurements.findLast((measurement) => measurement.detail <= detail);
+    const upper = this.measurements.find((measurement) => measurement.detail > detail);
+    const fraction = lower && upper ? (detail - lower.detail) / (upper.detail - lower.detail) : 0;
+    return typicalSizes.reduce((sum, typicalBytes, index) => {
+      const lowerRatio = (lower ?? upper)?.ratios[index] ?? 1;
+      const upperRatio = upper?.ratios[index] ?? lowerRatio;
+      return sum + typicalBytes * interpolate([lowerRatio, upperRatio], fraction);
+    }, 0);
+  }
+
+  async encode(detail: number): Promise<ScanLayers> {
+    const { scan, masks } = this;
     const settings = planMask(scan, detail);
     const mask = masks.get(getMaskDetail(detail)) ?? {
       ...settings.size,
       bytes: encodeMask(scan, settings),
     };
     masks.set(getMaskDetail(detail), mask);
-    const [paper, ink, ...patches] = await Promise.all(planJpegs(scan, detail).map(encodeLayer));
-    const { width, height } = scan.coverage;
-    const addBounds = (layer: EncodedLayer, index: number): EncodedPatch => {
-      const { rect } = scan.patches[index];
-      const origin = { x: rect.x / width, y: rect.y / height };
-      return {
-        ...layer,
-        bounds: { ...origin, width: rect.width / width, height: rect.height / height },
-      };
-    };
+    const jpegs = await Promise.all(planJpegs(scan, detail).map(encodeLayer));
+
+    const typicalSizes = estimateLayerSizes(scan, detail);
+    const ratios = [mask, ...jpegs].map(({ bytes }, index) => bytes.length / typicalSizes[index]);
+    this.measurements.push({ detail, ratios });
+    this.measurements.sort((first, second) => first.detail - second.detail);
+
+    const [paper, ink, ...patches] = jpegs;
+    const addBounds = (layer: EncodedLayer, index: number) => ({
+      ...layer,
+      bounds: normalizeRect(scan.patches[index].rect, scan.coverage),
+    });
     return { paper, ink, mask, patches: patches.map(addBounds) };
+  }
+}
+
+function normalizeRect({ x, y, width, height }: Rect, size: Size): Rect {
+  return {
+    x: x / size.width,
+    y: y / size.height,
+    width: width / size.width,
+    height: height / size.height,
   };
 }
 
-/** The expected bytes of the layers at `detail`, extrapolated from their sizes at detail 0. */
-export function estimateLayerBytes(scan: ScanAnalysis, floor: ScanLayers, detail: number): number {
-  const floorJpegs = [floor.paper, floor.ink, ...floor.patches];
-  const floorPlans = planJpegs(scan, 0);
-  const maskScale = planMask(scan, detail).size.width / floor.mask.width;
-  return planJpegs(scan, detail).reduce(
-    (sum, plan, index) => {
-      const floorPlan = floorPlans[index];
-      const scale =
-        estimateScanBytes(plan.size, plan.quality) /
-        estimateScanBytes(floorPlan.size, floorPlan.quality);
-      const dataBytes = Math.max(0, floorJpegs[index].bytes.length - JPEG_HEADER_BYTES);
-      return sum + JPEG_HEADER_BYTES + dataBytes * scale;
-    },
-    floor.mask.bytes.length * maskScale ** MASK_DPI_EXPONENT,
+/** The typical bytes of the mask, then of each JPEG. */
+function estimateLayerSizes(scan: ScanAnalysis, detail: number): number[] {
+  const jpegSizes = planJpegs(scan, detail).map(
+    ({ size, quality, kind }) =>
+      JPEG_HEADER_BYTES + TYPICAL_COMPLEXITY[kind] * estimateScanBytes(size, quality),
   );
+  return [estimateMaskBytes(scan, detail), ...jpegSizes];
 }
 
 /** The paper, the ink, then each patch. */
@@ -103,15 +136,18 @@ function planJpegs({ paper, ink, patches, dpi }: ScanAnalysis, detail: number): 
     const minDpi = clamp(PATCH_DPI_FACTOR / Math.sqrt(shortSideMm), ...MIN_PATCH_DPI_RANGE);
     const scale = Math.min(1, interpolate([minDpi, MAX_PATCH_DPI], patchDetail) / dpi);
     const quality = Math.round(interpolate(PATCH_QUALITY, patchDetail));
-    return { image, size: scaleSize(image, scale), quality };
+    return { image, size: scaleSize(image, scale), quality, kind: 'patch' as const };
   });
   return [
-    planColours(paper, PAPER_QUALITY),
-    { ...planColours(ink, INK_QUALITY), chroma: '4:4:4' },
+    { ...planColours(paper, PAPER_QUALITY), kind: 'paper' },
+    { ...planColours(ink, INK_QUALITY), chroma: '4:4:4', kind: 'ink' },
     ...patchPlans,
   ];
 }
 
-async function encodeLayer({ image, size, ...options }: JpegPlan): Promise<EncodedLayer> {
-  return { ...size, bytes: await encodeJpeg(shrinkAndInpaint(image, size), options) };
+async function encodeLayer({ image, size, quality, chroma }: JpegPlan): Promise<EncodedLayer> {
+  const pixels = shrinkAndInpaint(image, size);
+  const bytes = await encodeJpeg(pixels, { quality, chroma });
+  recycleBuffers(pixels.data);
+  return { ...size, bytes };
 }

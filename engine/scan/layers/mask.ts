@@ -1,5 +1,6 @@
 import type { Size } from '@/domain/geometry';
 
+import { allocateFloats, allocateIntegers, withScratchBuffers } from '../../bufferPool';
 import { FULL_COVERAGE, INK_COVERAGE } from '../analysis/foreground';
 import { encodeJbig2 } from '../jbig2/encodeJbig2';
 import { optimizeSymbols, type AmbiguousPixels } from '../jbig2/optimizeSymbols';
@@ -29,12 +30,14 @@ export interface MaskSettings {
 
 /** Thresholds the ink's coverage at `settings.size`, and returns it as a JBIG2 stream. */
 export function encodeMask(source: InkSource, settings: MaskSettings): Uint8Array {
-  const bitmap = createBitmap(settings.size);
-  const ink = resampleInk(source, bitmap, settings.sharpening);
-  const ambiguous = thresholdInk(ink, bitmap, settings);
-  const symbolMap = computeSymbols(bitmap);
-  optimizeSymbols(symbolMap, ambiguous, settings.passCount);
-  return encodeJbig2(symbolMap);
+  return withScratchBuffers(() => {
+    const bitmap = createBitmap(settings.size);
+    const ink = resampleInk(source, bitmap, settings.sharpening);
+    const ambiguous = thresholdInk(ink, bitmap, settings);
+    const symbolMap = computeSymbols(bitmap);
+    optimizeSymbols(symbolMap, ambiguous, settings.passCount);
+    return encodeJbig2(symbolMap);
+  });
 }
 
 /** Sets the ink's pixels in the bitmap, and returns those that could take either value. */
@@ -43,8 +46,10 @@ function thresholdInk(
   { bits, stride }: Bitmap,
   { reachPx, tolerance, bitsPerCoverage }: MaskSettings,
 ): AmbiguousPixels {
-  const indices: number[] = [];
-  const biases: number[] = [];
+  const capacity = spans.reduce((sum, index, position) => sum + (position % 2 ? index : -index), 0);
+  const indices = allocateIntegers(capacity);
+  const biases = allocateFloats(capacity);
+  let count = 0;
   for (let span = 0; span < spans.length; span += 2) {
     for (let index = spans[span]; index < spans[span + 1]; index++) {
       const level = levels[index];
@@ -56,11 +61,11 @@ function thresholdInk(
       const margin = (level - INK_COVERAGE) / FULL_COVERAGE + PROMINENCE_GAIN * prominence;
       bits[index] = Number(margin >= 0);
       if (Math.abs(margin) >= tolerance) continue;
-      indices.push(index);
-      biases.push(margin * (bitsPerCoverage + BITS_PER_PROMINENCE * Math.abs(prominence)));
+      indices[count] = index;
+      biases[count++] = margin * (bitsPerCoverage + BITS_PER_PROMINENCE * Math.abs(prominence));
     }
   }
-  return { indices, biases };
+  return { indices: indices.subarray(0, count), biases: biases.subarray(0, count) };
 }
 
 /**

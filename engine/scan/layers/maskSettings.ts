@@ -12,12 +12,27 @@ const SHARP_MASK_DPI: Range = [220, 300];
 const SHARPENING: Range = [0.15, 0.5];
 const TOLERANCE: Range = [0.45, 0.35];
 const BITS_PER_COVERAGE: Range = [3, 7];
-const PASS_COUNT: Range = [4, 2];
+const PASS_COUNT = 3;
 const STROKE_REACH_MM = 0.35;
 
 /** With bytes to spare, the mask follows the source's edges almost exactly. */
 const EXACT_MASK_DETAIL = 0.8;
-const EXACT_MASK = { dpi: 300, sharpening: 1, tolerance: 0.1, bitsPerCoverage: 20, passCount: 1 };
+const EXACT_MASK = { dpi: 300, sharpening: 0.6, tolerance: 0.2, bitsPerCoverage: 15, passCount: 1 };
+
+/** Typical bits for each mm² of edge cells and each DPI, and the same for the exact mask. */
+const BITS_PER_EDGE_MM2_DPI: Range = [0.107, 0.117];
+const EXACT_BITS_PER_EDGE_MM2_DPI = 0.135;
+const MASK_HEADER_BYTES = 64;
+
+/** Within about 30%. */
+export function estimateMaskBytes(scan: ScanAnalysis, detail: number): number {
+  const maskDpi = (scan.dpi * planMask(scan, detail).size.width) / scan.coverage.width;
+  const bits =
+    detail >= EXACT_MASK_DETAIL
+      ? EXACT_BITS_PER_EDGE_MM2_DPI
+      : interpolate(BITS_PER_EDGE_MM2_DPI, getMaskDetail(detail) / SHARP_MASK_DETAIL);
+  return MASK_HEADER_BYTES + (bits * scan.edgeAreaMm2 * maskDpi) / 8;
+}
 
 /** The lowest detail that has the same mask as `detail`. */
 export function getMaskDetail(detail: number): number {
@@ -38,7 +53,7 @@ export function planMask(
           sharpening: interpolate(SHARPENING, fraction),
           tolerance: interpolate(TOLERANCE, fraction),
           bitsPerCoverage: interpolate(BITS_PER_COVERAGE, fraction),
-          passCount: Math.round(interpolate(PASS_COUNT, fraction)),
+          passCount: PASS_COUNT,
         };
   return {
     ...settings,

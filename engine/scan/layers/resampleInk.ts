@@ -1,5 +1,6 @@
 import { clamp } from '@/domain/geometry';
 
+import { allocateBytes } from '../../bufferPool';
 import { FULL_COVERAGE } from '../analysis/foreground';
 import type { Bitmap } from '../jbig2/symbols';
 import type { Plane } from '../plane';
@@ -47,7 +48,11 @@ export function resampleInk(
   const firstColumns = Int32Array.from({ length: cellKinds.width + 1 }, (_, cellX) =>
     Math.min(target.width, Math.round(cellX * targetPxPerCell)),
   );
-  const levels = new Uint8ClampedArray(target.bits.length);
+  const levels = new Uint8ClampedArray(
+    allocateBytes(target.bits.length).buffer,
+    0,
+    target.bits.length,
+  );
   const spans: number[] = [];
   const filteredRow = new Float32Array(coverage.width);
   for (let y = 0; y < target.height; y++) {

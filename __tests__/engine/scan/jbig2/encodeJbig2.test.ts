@@ -83,7 +83,11 @@ describe('optimizeSymbols', () => {
   function encodeOptimized(bitsPerFlip: number): Uint8Array {
     const symbolMap = computeSymbols(bitmap);
     const biases = indices.map((index) => (bitmap.bits[index] ? bitsPerFlip : -bitsPerFlip));
-    optimizeSymbols(symbolMap, { indices, biases }, 3);
+    optimizeSymbols(
+      symbolMap,
+      { indices: Int32Array.from(indices), biases: Float32Array.from(biases) },
+      3,
+    );
     return encodeJbig2(symbolMap);
   }
 
