@@ -16,7 +16,7 @@ export const VIEWPORTS = {
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium(): string {
+export function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = CHROMIUM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
