@@ -12,6 +12,8 @@ export interface ToolParams {
   files?: PickedFile[];
   /** The limit that the tool starts with. */
   limit?: SizeLimit;
+  /** The limit that an earlier tool of the chain worked to. A result above it gets a warning. */
+  previousLimit?: SizeLimit;
   /** For the photo tool: replaces its presets. */
   photoRule?: PhotoRule;
   /** The kit slot that receives the saved result. */

@@ -5,11 +5,14 @@ import { Card } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { findToolsForFiles } from '@/constants/tools';
 import { isOverLimit, type SizeLimit } from '@/domain/compressGoal';
 import { getFileKind, type ResultFile, type Source } from '@/domain/files';
+import { formatLimit } from '@/domain/formatSize';
 import { MAX_FILE_COUNT } from '@/domain/inputLimits';
+import { useToolRoute } from '@/hooks/useAppNavigation';
 
 import { OverLimitCard } from './OverLimitCard';
 import { PageStrip } from './PageStrip';
@@ -48,12 +51,22 @@ export function ResultView({
   const actions = useResultActions(jobResults);
   const { results } = actions;
   const isOver = results.some((result) => isOverLimit(result.sizeBytes, limit));
+  const { previousLimit } = useToolRoute();
+  const isOverPreviousLimit =
+    !limit && results.some((result) => isOverLimit(result.sizeBytes, previousLimit));
+  const openInAnotherTool = () => actions.openInAnotherTool(limit ?? previousLimit);
 
   useResultBackStep(actions, onBack);
   useSavedReport(actions.isSaved, onSaved);
 
   const details = (
     <>
+      {previousLimit && isOverPreviousLimit && (
+        <Notice
+          tone="warning"
+          message={t('result.overPreviousLimit', { maximum: formatLimit(previousLimit.maxKB) })}
+        />
+      )}
       <ResultNotices results={results} />
       {children}
     </>
@@ -67,7 +80,7 @@ export function ResultView({
         title={t('common.useInTool')}
         subtitle={t('result.useInToolHint')}
         leading={<IconTile name="wrench-outline" />}
-        onPress={actions.openInAnotherTool}
+        onPress={openInAnotherTool}
       />
     </Card>
   );
@@ -77,7 +90,7 @@ export function ResultView({
       icon="wrench-outline"
       overlay="onGradient"
       label={t('common.useInTool')}
-      onPress={actions.openInAnotherTool}
+      onPress={openInAnotherTool}
     />
   );
   const screenProps = {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { promptFileName } from '@/components/files/promptFileName';
 import { confirmDiscard } from '@/components/ui/dialogs';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
+import type { SizeLimit } from '@/domain/compressGoal';
 import { getFileKind, type ResultFile } from '@/domain/files';
 import type { FileRecord } from '@/domain/records';
 import { useAppNavigation, useSlotParams, useToolRoute } from '@/hooks/useAppNavigation';
@@ -110,12 +111,12 @@ export function useResultActions(jobResults: ResultFile[]) {
     },
     share: (target: ShareTarget) =>
       runExclusively(target, () => shareFiles(results, target, services)),
-    async openInAnotherTool() {
+    async openInAnotherTool(previousLimit?: SizeLimit) {
       const nextToolId = await chooseTool(results.map(getFileKind));
       if (!nextToolId) return;
       setIsHandedOver(true);
       const files = results.map(({ uri, name }) => ({ uri, name }));
-      navigation.push(nextToolId, { ...slotParams, files });
+      navigation.push(nextToolId, { ...slotParams, files, previousLimit });
     },
   };
 }

@@ -21,6 +21,7 @@ export const result = {
   saveAnyway: 'Save anyway',
   saved: 'Saved in your Library and in',
   savedCount: '{{saved}} of {{total}} saved',
+  overPreviousLimit: 'This copy is over your earlier limit of {{maximum}}.',
   over: {
     title: 'Any smaller and it can’t be read',
     message: 'This is the smallest clear copy. To get under {{maximum}}:',

@@ -23,6 +23,7 @@ export const result: typeof en.result = {
   saveAnyway: 'फिर भी सेव करें',
   saved: 'लाइब्रेरी और इस फ़ोल्डर में सेव हो गई',
   savedCount: '{{total}} में से {{saved}} सेव हुईं',
+  overPreviousLimit: 'यह कॉपी आपकी पिछली सीमा {{maximum}} से बड़ी है।',
   over: {
     title: 'इससे छोटी करने पर पढ़ी नहीं जाएगी',
     message: 'यह सबसे छोटी साफ़ कॉपी है। {{maximum}} से कम करने के लिए:',

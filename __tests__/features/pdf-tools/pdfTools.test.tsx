@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { screen, userEvent } from '@testing-library/react-native';
 import type { PDFDocument } from 'pdf-lib';
 
@@ -39,6 +41,20 @@ test.each(['merge', 'split', 'organize', 'pdfToJpg'] as const)(
     expect(await screen.findByText('This PDF is digitally signed')).toBeOnTheScreen();
   },
 );
+
+test('a result warns that it is over the limit of an earlier tool in its chain', async () => {
+  const pdf = await createLabelledPdf('A', 1);
+  await pdf.attach(new Uint8Array(randomBytes(10_000)), 'incompressible.bin');
+  await openTool('compress', [pdf], { maxKB: 5 });
+  await pressButton('Run');
+  await pressButton('Use in a tool');
+  await pressButton('Lock');
+  await screen.findByLabelText('New password');
+  await typeText('New password', 'abcd');
+  await typeText('Type it again', 'abcd');
+  await pressButton('Run');
+  expect(await screen.findByText(/over your earlier limit of 5 KB/)).toBeOnTheScreen();
+});
 
 describe('MergeScreen', () => {
   it('disables Run with one file', async () => {
