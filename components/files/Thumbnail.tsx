@@ -12,6 +12,8 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { getThumbnailUri } from '@/operations/locations';
 
 const ROW_THUMBNAIL_SIDE_PX = 200;
+/** A square crop would cut the ends off a wider picture, such as a signature. */
+const MAX_CROPPED_ASPECT_RATIO = 1.8;
 
 interface ThumbnailProps {
   uri?: string;
@@ -52,7 +54,9 @@ export function RecordThumbnail({ record }: { record: FileRecord }) {
   const { files } = useServices();
   if (record.isLocked) return <Thumbnail icon="lock-outline" />;
   const icon = record.mime === PDF_MIME ? 'file-pdf-box' : 'image-outline';
-  return <Thumbnail uri={getThumbnailUri(files, record)} icon={icon} />;
+  const { width = 1, height = 1 } = record;
+  const contentFit = width / height > MAX_CROPPED_ASPECT_RATIO ? 'contain' : 'cover';
+  return <Thumbnail uri={getThumbnailUri(files, record)} icon={icon} contentFit={contentFit} />;
 }
 
 interface PageThumbnailProps extends Pick<ThumbnailProps, 'contentFit' | 'style'> {
