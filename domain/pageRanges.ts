@@ -16,7 +16,7 @@ export type ParsedPageRanges =
   { ok: true; ranges: PageRange[] } | { ok: false; error: PageRangeError };
 
 const DASH = /\s*(?:[-\u2010-\u2015\u2212~]|\bto\b|से)\s*/gi;
-const SEPARATORS = /[\s,;،、，।]+/;
+const SEPARATORS = /(?:[\s,;&،、，।]|\band\b|और|तक)+/i;
 const RANGE = /^(\d*)(-?)(\d*)$/;
 
 /** Parses text such as "1-3, 5", "1–3 5" or "१-३". "4-" runs to the last page, "-3" from the first. */
