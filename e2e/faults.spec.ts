@@ -38,11 +38,10 @@ test('a double tap on a tile opens the source sheet and nothing else', async ({ 
   await expect(page.getByRole('button', { name: /^Gallery/ })).toHaveCount(1);
 });
 
-test('a double tap on a sheet option does not press the button behind it', async ({ page }) => {
-  await tapButton(page, 'Compress to KB');
-  await doubleTapButton(page, /^Library/);
-  await expect(page.getByRole('dialog')).toHaveCount(1);
-  await expect(page.getByRole('button', { name: /^Gallery/ })).toHaveCount(0);
+test('a double tap in a sheet does not press the button behind it', async ({ page, phone, t }) => {
+  await openPdfTool({ page, phone, t }, 'lock', [{ name: 'empty.pdf', bytes: new Uint8Array() }]);
+  await doubleTapButton(page, 'OK');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test.describe('PDF to JPG of 12 pages', () => {

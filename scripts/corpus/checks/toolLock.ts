@@ -5,13 +5,19 @@ import { importSource } from '@/operations/importSource';
 import { lockPdf, unlockPdf } from '@/operations/pdf/editTools';
 
 import { assertSameThumbnails } from '../comparePixels';
-import { assertValidPdf, readStructure, readText, renderThumbnails } from '../pdfReaders';
+import {
+  assertValidPdf,
+  readPlainPdf,
+  readStructure,
+  readText,
+  renderThumbnails,
+} from '../pdfReaders';
 import { createToolCheck } from '../pdfToolCheck';
 
 const PASSWORD = 'पासवर्ड 1';
 
 /** Of 255. Decryption rounds numbers to 32 bits, which can shift a scan's thumbnail by a pixel. */
-const MAX_UNLOCKED_DIFFERENCE = 12;
+const MAX_UNLOCKED_SCAN_DIFFERENCE = 12;
 
 export default createToolCheck(['pdf', 'scans'], async ({ file, source, context, keepResult }) => {
   const locked = await lockPdf(source, PASSWORD, context);
@@ -22,7 +28,9 @@ export default createToolCheck(['pdf', 'scans'], async ({ file, source, context,
   assert.throws(() => assertValidPdf({ ...outputs[0], password: 'wrong' }), /invalid password/);
   const thumbnails = renderThumbnails(file);
   assertSameThumbnails(renderThumbnails(outputs[0]), thumbnails);
-  assertSameThumbnails(renderThumbnails(outputs[1]), thumbnails, MAX_UNLOCKED_DIFFERENCE);
+  const hasImages = readPlainPdf(file).includes('/Subtype /Image');
+  const maxDifference = hasImages ? MAX_UNLOCKED_SCAN_DIFFERENCE : undefined;
+  assertSameThumbnails(renderThumbnails(outputs[1]), thumbnails, maxDifference);
   const [text, structure] = [readText(file), readStructure(file)];
   for (const output of outputs) {
     assert.ok(readText(output) === text, 'text differs');
