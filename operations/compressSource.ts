@@ -19,7 +19,7 @@ export async function compressSource(
 }
 
 async function compressPdf(
-  { uri, password }: PdfSource,
+  { uri, password, pageSizes }: PdfSource,
   goal: CompressGoal,
   context: OperationContext,
 ): Promise<Omit<ResultFile, 'name'>> {
@@ -30,5 +30,10 @@ async function compressPdf(
     { input: { uri, password }, goal, outputUri },
     { signal, onProgress },
   );
+  // The engine copies a PDF that already fits without reading its pages.
+  if (result.notices.includes('unchanged')) {
+    const params = { input: { uri, password }, pageIndexes: [...pageSizes.keys()] };
+    await services.engine.run('verifyPages', params, { signal });
+  }
   return { ...result, uri: outputUri, mime: PDF_MIME };
 }

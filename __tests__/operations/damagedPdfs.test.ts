@@ -83,6 +83,12 @@ test.each<[string, (source: PdfSource, context: OperationContext) => Promise<unk
   await expect(runOperation(source, getContext())).rejects.toMatchObject(CORRUPT_FILE);
 });
 
+test('compressSource rejects a damaged PDF that already fits', async () => {
+  const source = await importChangedPdf(breakContent);
+  const result = compressSource(source, { mode: 'target', limit: { maxKB: 50 } }, getContext());
+  await expect(result).rejects.toMatchObject(CORRUPT_FILE);
+});
+
 test('extractPages saves the intact page of a damaged PDF', async () => {
   const [firstPage] = listSourcePages(await importChangedPdf(breakContent));
   expect(await extractPages([firstPage], {}, getContext())).toMatchObject({ pageCount: 1 });
