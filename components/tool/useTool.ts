@@ -12,6 +12,7 @@ import { runOrCleanUp } from '@/operations/runOrCleanUp';
 
 import { importFiles } from './importFiles';
 import { pickFiles, type Picker, type PickRequest } from './pickFiles';
+import { useLosslessReport } from './useLosslessReport';
 
 export type ToolController<Result> = ReturnType<typeof useTool<Result>>;
 
@@ -38,6 +39,8 @@ export function useTool<Result>({
   const importJob = useJob<Source[]>(jobDirectory);
   const job = useJob<Result>(jobDirectory);
   const [sources, setSources] = useState<Source[]>([]);
+  const [routeSources, setRouteSources] = useState<Source[]>([]);
+  useLosslessReport(sources, routeSources);
   const lastOperation = useRef<Operation<Result>>(undefined);
   const isPicking = useRef(false);
 
@@ -77,6 +80,7 @@ export function useTool<Result>({
     const appends = multiple && !onSeveralFiles;
     const imported = await importPicked(files, appends ? sources.length : 0);
     if (imported.length === 0) return;
+    if (files === route.files) setRouteSources(imported);
     if (onSources) return onSources(imported);
     setSources((current) => (appends ? [...current, ...imported] : imported));
   }

@@ -79,3 +79,36 @@ test('ScanScreen removes the draft when the user leaves with Discard', async () 
   await pressButton('Discard');
   await waitForDraft([]);
 });
+
+async function continueInCompress() {
+  const services = await openWithPages();
+  await startExport();
+  await pressButton('Use in a tool');
+  await pressButton(/Compress to KB/);
+  await screen.findByText('Must be under');
+  return services;
+}
+
+async function finishCompress() {
+  await pressButton('Run');
+  await screen.findByText('Fits');
+  await pressButton('Save');
+  await pressButton('Done');
+}
+
+test('ScanScreen removes the draft when a later tool saves its pages', async () => {
+  await continueInCompress();
+  await finishCompress();
+  await waitForDraft([]);
+});
+
+test('ScanScreen keeps the draft when a later tool saves another file instead', async () => {
+  const services = await continueInCompress();
+  services.pickers.queueResult([await services.createPickedFile(await createPhotoJpeg(), 'd.jpg')]);
+  await pressButton('Change');
+  await pressButton(/Gallery/);
+  await screen.findByText('d.jpg');
+  await finishCompress();
+  await screen.findByText('Unfinished scan');
+  expect(await readDraftNames()).toEqual(PAGE_NAMES);
+});
