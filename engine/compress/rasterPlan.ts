@@ -54,32 +54,32 @@ function isGrayImage({ data }: RgbaImage): boolean {
   return true;
 }
 
-async function encodePixels(pixels: RgbaImage, quality: number): Promise<EncodedRaster> {
+async function encodePixels(pixels: RgbaImage, { quality, isFlat }: RasterSetting): Promise<EncodedRaster> {
   const isGray = isGrayImage(pixels);
-  const jpeg = await encodeJpeg(pixels, { quality, chroma: isGray ? 'gray' : '4:2:0' });
+  const jpeg = await encodeJpeg(pixels, { quality, isFlat, chroma: isGray ? 'gray' : '4:2:0' });
   return { jpeg, isGray, width: pixels.width, height: pixels.height };
 }
 
 export async function encodeRaster(
   raster: Raster,
-  { dpi, quality }: RasterSetting,
+  setting: RasterSetting,
 ): Promise<EncodedRaster | null> {
-  const sizePx = raster.getSizePx(dpi);
+  const sizePx = raster.getSizePx(setting.dpi);
   const pixels = await raster.getPixels(sizePx);
-  return pixels && encodePixels(resizeImage(pixels, sizePx), quality);
+  return pixels && encodePixels(resizeImage(pixels, sizePx), setting);
 }
 
 /** Predicts the size of `encodeRaster` from a sample of its pixels. */
 export async function sampleRasterBytes(
   raster: Raster,
-  { dpi, quality }: RasterSetting,
+  setting: RasterSetting,
 ): Promise<number> {
-  const sizePx = raster.getSizePx(dpi);
+  const sizePx = raster.getSizePx(setting.dpi);
   const pixels = await raster.getPixels(sizePx);
   if (!pixels) return raster.currentBytes;
 
   const sample = resizeSample(pixels, sizePx);
-  const { jpeg } = await encodePixels(sample, quality);
+  const { jpeg } = await encodePixels(sample, setting);
   return (jpeg.length * sizePx.width) / sample.width;
 }
 

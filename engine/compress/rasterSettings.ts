@@ -5,6 +5,7 @@ export interface RasterSetting {
   dpi: number;
   /** JPEG quality, 1 to 100. */
   quality: number;
+  isFlat?: boolean;
 }
 
 export const LEVEL_SETTINGS: Record<CompressLevel, RasterSetting> = {
@@ -41,19 +42,33 @@ function interpolateSegment(start: RasterSetting, end: RasterSetting): RasterSet
   return Array.from({ length: stepCount }, (_, index) => {
     const fraction = (index + 1) / stepCount;
     return {
+      ...end,
       dpi: start.dpi + (end.dpi - start.dpi) * fraction,
       quality: Math.round(start.quality + (end.quality - start.quality) * fraction),
     };
   });
 }
 
-/** `smallPrintDpi` is the resolution that the file's smallest print needs, where that is known. */
-export function createSearchSettings(smallPrintDpi = 0): RasterSetting[] {
-  const path = createSearchPath(clamp(smallPrintDpi, BODY_TEXT_DPI, TOP_SETTING.dpi));
+function interpolatePath(path: RasterSetting[]): RasterSetting[] {
   return path.flatMap((setting, index) =>
     index === 0 ? [setting] : interpolateSegment(path[index - 1], setting),
   );
 }
+
+/** `smallPrintDpi` is the resolution that the file's smallest print needs, where that is known. */
+export function createSearchSettings(smallPrintDpi = 0): RasterSetting[] {
+  return interpolatePath(createSearchPath(clamp(smallPrintDpi, BODY_TEXT_DPI, TOP_SETTING.dpi)));
+}
+
+/** For print whose strokes are about one pixel wide, which needs every pixel and frequency. */
+export const FINE_PRINT_SETTINGS = interpolatePath(
+  [
+    { dpi: 110, quality: 12 },
+    { dpi: 200, quality: 14 },
+    { dpi: TOP_SETTING.dpi, quality: 18 },
+    { dpi: TOP_SETTING.dpi, quality: 90 },
+  ].map((setting) => ({ ...setting, isFlat: true })),
+);
 
 export const SETTINGS_FOR_MINIMUM = interpolateSegment(TOP_SETTING, {
   ...TOP_SETTING,

@@ -21,6 +21,8 @@ const PATCH_OVERHEAD_BYTES = 240;
 const LAYERS_OVERHEAD_BYTES = 30;
 /** A mask sharpens what it samples, so JPEG needs more pixels for the same letter. */
 const JPEG_DPI_PER_MASK_DPI = 1.4;
+/** Print is fine if it needs more than this, or more than its scan has. */
+const FINE_PRINT_DPI = 230;
 /** The settings of a picture beside scans. The last one matches the scans' best. */
 const PICTURE_SETTINGS = createSearchSettings().filter(({ dpi }) => dpi <= 200);
 
@@ -35,6 +37,7 @@ export interface ScalableRaster {
   isScan: boolean;
   /** The resolution that its smallest print would need in a JPEG, or 0. */
   smallPrintDpi: number;
+  isFinePrint: boolean;
   estimateBytes(detail: number): number;
   encode(detail: number): Promise<SizedEncoding>;
   /** Call it after the last `encode`. */
@@ -68,12 +71,14 @@ function analyzeRaster({ sizePt, getSizePx }: Raster, pixels: RgbaImage): ScanAn
 }
 
 function prepareScan(raster: Raster, scan: ScanAnalysis): ScalableRaster {
+  const smallPrintDpi = JPEG_DPI_PER_MASK_DPI * scan.glyphDpi;
   const encoder = new LayerEncoder(scan);
   const overheadBytes = LAYERS_OVERHEAD_BYTES + PATCH_OVERHEAD_BYTES * scan.patches.length;
   return {
     isScan: true,
     release: () => releaseScan(scan),
-    smallPrintDpi: JPEG_DPI_PER_MASK_DPI * scan.glyphDpi,
+    smallPrintDpi,
+    isFinePrint: smallPrintDpi > Math.min(scan.dpi, FINE_PRINT_DPI),
     estimateBytes: (detail) =>
       Math.min(raster.currentBytes, overheadBytes + encoder.estimateBytes(detail)),
     async encode(detail) {
@@ -99,6 +104,7 @@ function preparePicture(raster: Raster, pixels: RgbaImage | null): ScalableRaste
   return {
     isScan: false,
     smallPrintDpi: 0,
+    isFinePrint: false,
     estimateBytes: (detail) =>
       Math.min(raster.currentBytes, calibration * estimateTypicalBytes(detail)),
     async encode(detail) {

@@ -4,6 +4,7 @@ import { searchSize } from '@/domain/sizeSearch';
 
 import type { JobControl } from '../jobContext';
 import { type Raster, type RasterEncoding, type RasterPlan, sumBy } from './rasterPlan';
+import { createSearchSettings, FINE_PRINT_SETTINGS, type RasterSetting } from './rasterSettings';
 import {
   ANALYSIS_DPI,
   mayBeScan,
@@ -12,8 +13,10 @@ import {
   type SizedEncoding,
 } from './scalableRaster';
 
-/** With this budget, JPEG keeps nearly all of the source, so nothing is analysed. */
-const AMPLE_JPEG = { dpi: 200, bitsPerPixel: 0.75 };
+/** In bits for each source pixel. With this budget, any JPEG setting keeps the print. */
+const UNANALYSED_BITS_PER_PIXEL = 1.6;
+/** With this budget, a JPEG at the source's resolution is closer to it than the layers are. */
+const AMPLE_BITS_PER_PIXEL = 0.9;
 /** Below this budget for each A4 area of raster, JPEG blurs print. */
 const MIN_JPEG_BYTES_PER_A4 = 90_000;
 /** JPEG is sharp from this many times the bytes of the floor. */
@@ -28,8 +31,8 @@ const DETAILS = Array.from({ length: 61 }, (_, index) => index / 60);
 /** The part of a batch's time that decoding and analysis take. */
 const PREPARATION_PROGRESS = 0.7;
 
-/** The PDF, or where JPEG alone is better, the resolution that the smallest print needs in it. */
-export type ScanOutcome = { bytes: Uint8Array } | { smallPrintDpi: number };
+/** The PDF, or where JPEG alone is better, the settings to search. */
+export type ScanOutcome = { bytes: Uint8Array } | { jpegSettings: RasterSetting[] };
 
 interface Result extends SizedEncoding {
   detail: number;
@@ -51,12 +54,8 @@ export async function searchScanPlan(
   const { rasters } = plan;
   const { maxBytes } = getTargetRange(limit);
   const bytesPerA4 = (maxBytes - plan.fixedBytes) / sumBy(rasters, getA4Area);
-  const ampleBytes = sumBy(
-    rasters,
-    (raster) => (countPixels(raster, AMPLE_JPEG.dpi) * AMPLE_JPEG.bitsPerPixel) / 8,
-  );
-  if (!rasters.some(mayBeScan) || maxBytes - plan.fixedBytes >= ampleBytes)
-    return { smallPrintDpi: 0 };
+  const bitsPerPixel = (8 * (maxBytes - plan.fixedBytes)) / sumBy(rasters, countPixels);
+  if (!rasters.some(mayBeScan) || bitsPerPixel >= UNANALYSED_BITS_PER_PIXEL) return planJpegSearch([]);
 
   let remainingBytes = maxBytes - (await plan.buildPdf(rasters.map(createEmptyEncoding))).length;
   const results: Result[] = [];
@@ -72,28 +71,37 @@ export async function searchScanPlan(
     const budgetBytes = remainingBytes * share;
     const floorRatio = budgetBytes / sumBy(scalables, (scalable) => scalable.estimateBytes(0));
     // The first batch decides for the file, so that no work is done twice on a long one.
-    const useJpeg = { smallPrintDpi: Math.max(...scalables.map((item) => item.smallPrintDpi)) };
     const isFirst = results.length === 0;
     const allowsJpeg = isFirst && bytesPerA4 >= MIN_JPEG_BYTES_PER_A4;
-    if (isFirst && !scalables.some(({ isScan }) => isScan)) return useJpeg;
-    if (allowsJpeg && floorRatio >= SHARP_JPEG_FLOOR_RATIO) return useJpeg;
+    const isJpegBetter =
+      !scalables.some(({ isScan }) => isScan) ||
+      bitsPerPixel >= AMPLE_BITS_PER_PIXEL ||
+      (allowsJpeg && floorRatio >= SHARP_JPEG_FLOOR_RATIO);
+    if (isFirst && isJpegBetter) return planJpegSearch(scalables);
 
     const chosen = await encodeBatch(scalables, budgetBytes, control);
     scalables.forEach((scalable) => scalable.release?.());
     const isBudgetUnused = sumSizes(chosen) < MIN_BUDGET_USE * budgetBytes;
-    if (allowsJpeg && isBudgetUnused && floorRatio >= READABLE_JPEG_FLOOR_RATIO) return useJpeg;
+    if (allowsJpeg && isBudgetUnused && floorRatio >= READABLE_JPEG_FLOOR_RATIO) { return planJpegSearch(scalables); }
     results.push(...chosen);
     remainingBytes -= sumSizes(chosen);
   }
   return { bytes: await buildWithin(plan, results, maxBytes, control) };
 }
 
+/** `scalables` are the plan's first rasters, as far as they were analysed. */
+function planJpegSearch(scalables: ScalableRaster[]): ScanOutcome {
+  const isFinePrint = scalables.length > 0 && scalables.every((scalable) => scalable.isFinePrint);
+  const smallPrintDpi = Math.max(0, ...scalables.map((scalable) => scalable.smallPrintDpi));
+  return { jpegSettings: isFinePrint ? FINE_PRINT_SETTINGS : createSearchSettings(smallPrintDpi) };
+}
+
 function sumSizes(encodings: SizedEncoding[]): number {
   return sumBy(encodings, ({ sizeBytes }) => sizeBytes);
 }
 
-function countPixels(raster: Raster, dpi: number): number {
-  const { width, height } = raster.getSizePx(dpi);
+function countPixels(raster: Raster): number {
+  const { width, height } = raster.getSizePx(ANALYSIS_DPI);
   return width * height;
 }
 
@@ -115,10 +123,10 @@ function splitIntoBatches(rasters: Raster[]): Raster[][] {
   const batches: Raster[][] = [];
   let pixelCount = Infinity;
   for (const raster of rasters) {
-    pixelCount += countPixels(raster, ANALYSIS_DPI);
+    pixelCount += countPixels(raster);
     if (pixelCount > MAX_BATCH_PIXEL_COUNT) {
       batches.push([]);
-      pixelCount = countPixels(raster, ANALYSIS_DPI);
+      pixelCount = countPixels(raster);
     }
     batches[batches.length - 1].push(raster);
   }

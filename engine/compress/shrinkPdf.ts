@@ -51,8 +51,7 @@ async function fitPlan(plan: RasterPlan, limit: SizeLimit, control: JobControl) 
     },
   });
   if ('bytes' in outcome) return outcome.bytes;
-  const settings = createSearchSettings(outcome.smallPrintDpi);
-  return searchRasterPlan(plan, limit, settings, scaleControl(control, scanProgress, 1));
+  return searchRasterPlan(plan, limit, outcome.jpegSettings, scaleControl(control, scanProgress, 1));
 }
 
 /** The pages as pictures; null if those are over the limit too. */
