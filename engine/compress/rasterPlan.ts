@@ -54,7 +54,10 @@ function isGrayImage({ data }: RgbaImage): boolean {
   return true;
 }
 
-async function encodePixels(pixels: RgbaImage, { quality, isFlat }: RasterSetting): Promise<EncodedRaster> {
+async function encodePixels(
+  pixels: RgbaImage,
+  { quality, isFlat }: RasterSetting,
+): Promise<EncodedRaster> {
   const isGray = isGrayImage(pixels);
   const jpeg = await encodeJpeg(pixels, { quality, isFlat, chroma: isGray ? 'gray' : '4:2:0' });
   return { jpeg, isGray, width: pixels.width, height: pixels.height };
@@ -70,10 +73,7 @@ export async function encodeRaster(
 }
 
 /** Predicts the size of `encodeRaster` from a sample of its pixels. */
-export async function sampleRasterBytes(
-  raster: Raster,
-  setting: RasterSetting,
-): Promise<number> {
+export async function sampleRasterBytes(raster: Raster, setting: RasterSetting): Promise<number> {
   const sizePx = raster.getSizePx(setting.dpi);
   const pixels = await raster.getPixels(sizePx);
   if (!pixels) return raster.currentBytes;

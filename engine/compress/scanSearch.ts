@@ -55,7 +55,8 @@ export async function searchScanPlan(
   const { maxBytes } = getTargetRange(limit);
   const bytesPerA4 = (maxBytes - plan.fixedBytes) / sumBy(rasters, getA4Area);
   const bitsPerPixel = (8 * (maxBytes - plan.fixedBytes)) / sumBy(rasters, countPixels);
-  if (!rasters.some(mayBeScan) || bitsPerPixel >= UNANALYSED_BITS_PER_PIXEL) return planJpegSearch([]);
+  if (!rasters.some(mayBeScan) || bitsPerPixel >= UNANALYSED_BITS_PER_PIXEL)
+    return planJpegSearch([]);
 
   let remainingBytes = maxBytes - (await plan.buildPdf(rasters.map(createEmptyEncoding))).length;
   const results: Result[] = [];
@@ -82,7 +83,9 @@ export async function searchScanPlan(
     const chosen = await encodeBatch(scalables, budgetBytes, control);
     scalables.forEach((scalable) => scalable.release?.());
     const isBudgetUnused = sumSizes(chosen) < MIN_BUDGET_USE * budgetBytes;
-    if (allowsJpeg && isBudgetUnused && floorRatio >= READABLE_JPEG_FLOOR_RATIO) { return planJpegSearch(scalables); }
+    if (allowsJpeg && isBudgetUnused && floorRatio >= READABLE_JPEG_FLOOR_RATIO) {
+      return planJpegSearch(scalables);
+    }
     results.push(...chosen);
     remainingBytes -= sumSizes(chosen);
   }

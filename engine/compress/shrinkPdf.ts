@@ -51,7 +51,12 @@ async function fitPlan(plan: RasterPlan, limit: SizeLimit, control: JobControl) 
     },
   });
   if ('bytes' in outcome) return outcome.bytes;
-  return searchRasterPlan(plan, limit, outcome.jpegSettings, scaleControl(control, scanProgress, 1));
+  return searchRasterPlan(
+    plan,
+    limit,
+    outcome.jpegSettings,
+    scaleControl(control, scanProgress, 1),
+  );
 }
 
 /** The pages as pictures; null if those are over the limit too. */

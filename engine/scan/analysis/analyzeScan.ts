@@ -68,7 +68,7 @@ function separateLayers(image: RgbaImage, dpi: number): ScanAnalysis | null {
   const grain = findCellMaxima(foreground.grain, 2);
   const ignored = mapPlane(regions.surroundings, (value, block) => value | grain.data[block]);
   const { missedArea, missedShare } = compareWithSource(page, colours, ignored);
-  const patchArea = findPatchArea(regions.pictureArea, missedArea);
+  const patchArea = findPatchArea(regions.pictureArea, missedArea, page.cellsPerMm / 2);
   const rects = findPatchRects(page, patchArea);
   const patchPixelCount = rects.reduce((sum, { width, height }) => sum + width * height, 0);
   if (missedShare > MAX_MISSED_SHARE) return null;
@@ -76,7 +76,7 @@ function separateLayers(image: RgbaImage, dpi: number): ScanAnalysis | null {
 
   const glyphs = findGlyphs(components, page.cellsPerMm * page.cellPx);
   if (rects.length > 0) {
-    eraseUnderPatches(page, foreground, patchArea, components, glyphs);
+    eraseUnderPatches(page, foreground, patchArea, components, glyphs, regions);
     colours = separateColours(page, foreground, components, regions.fillPaper);
   }
   const patches = rects.map((rect) => cutPatch(rect, page, foreground, colours));

@@ -8,6 +8,8 @@ import { locateCell, type SampledPage } from './samplePage';
 const MIN_STROKE_MM = 0.9;
 const DOT_REACH_MM = 1.4;
 const MIN_DOT_MM2 = 0.02;
+/** Sensor noise reaches the threshold of faint ink in clusters smaller than this. */
+const MIN_FAINT_DOT_MM2 = 0.06;
 /** A dot of strong ink this large stays without a stroke, as in a dotted line. */
 const MIN_LONE_DOT_MM2 = 0.1;
 /** Grain forms specks as large as dots, so the limits on it are higher. */
@@ -42,9 +44,9 @@ export function removeDust(
 
   const kept: Component[] = [];
   for (const { component, cell, areaMm2, isOnGrain, isStroke, tone } of marks) {
-    const isAccent =
-      nearbyTones.data[cell] === tone &&
-      areaMm2 >= (isOnGrain ? MIN_DOT_ON_GRAIN_MM2 : MIN_DOT_MM2);
+    const minDotMm2 = tone === STRONG ? MIN_DOT_MM2 : MIN_FAINT_DOT_MM2;
+    const minAccentMm2 = isOnGrain ? MIN_DOT_ON_GRAIN_MM2 : minDotMm2;
+    const isAccent = nearbyTones.data[cell] === tone && areaMm2 >= minAccentMm2;
     const isLoneDot = tone === STRONG && !isOnGrain && areaMm2 >= MIN_LONE_DOT_MM2;
     if (isStroke || isAccent || isLoneDot) kept.push(component);
     else visitComponent(component, (index) => (coverage.data[index] = 0));

@@ -12,7 +12,8 @@ const MAX_ROW_WEIGHT = 8;
 const MIN_FLOOR_DPI = 100;
 const MAX_FLOOR_DPI = 240;
 /** Rounding edges to mask pixels changes the weight of strokes. This keeps it near 27 dB. */
-const DPI_PER_EDGE_LEVEL = 1.2;
+const DPI_PER_EDGE_LEVEL = 1.25;
+const MAX_WEIGHT_DPI = 166;
 const REFERENCE_CELLS_PER_MM = 75 / MM_PER_INCH;
 
 export interface LegibilityFloor {
@@ -29,7 +30,10 @@ export function findLegibilityFloor(
 ): LegibilityFloor {
   const dpi = page.cellPx * page.cellsPerMm * MM_PER_INCH;
   const glyphDpi = (MIN_GLYPH_HEIGHT_PX * dpi) / findSmallPrintHeightPx(glyphs);
-  const weightDpi = MIN_FLOOR_DPI + DPI_PER_EDGE_LEVEL * measureEdgeStrength(page, nearInk);
+  const weightDpi = Math.min(
+    MAX_WEIGHT_DPI,
+    MIN_FLOOR_DPI + DPI_PER_EDGE_LEVEL * measureEdgeStrength(page, nearInk),
+  );
   return { glyphDpi, minMaskDpi: Math.min(MAX_FLOOR_DPI, Math.max(glyphDpi, weightDpi)) };
 }
 

@@ -1,6 +1,6 @@
 import type { Rect } from '@/domain/geometry';
 
-import { createRgbaImage } from '../../rgbaImage';
+import { createRgbaImage, type RgbaImage } from '../../rgbaImage';
 import type { WeightedImage } from '../layers/inpaint';
 import { dilatePlane } from '../morphology';
 import { mapPlane, type Plane } from '../plane';
@@ -9,9 +9,15 @@ import { findComponents, visitComponent, type Component } from './components';
 import type { Foreground } from './foreground';
 import type { Glyph } from './glyphs';
 import { locateBlock, locateCell, type SampledPage } from './samplePage';
+import type { SolidRegions } from './solidRegions';
 
 /** A picture that covers this share of its bounding box is a rectangle with light parts. */
 const MIN_RECTANGLE_SHARE = 0.55;
+/** The mask misses only parts of a stamp, so a region of its size and density takes its whole box. */
+const STAMP_SIDE_MM = { min: 15, max: 60 };
+const MIN_STAMP_SHARE = 0.3;
+/** A glyph with no channel brighter than this part of the paper is black. */
+const MAX_BLACK_TONE = 0.45;
 /** A row of glyphs is print over a patch if it is this long, or if it runs out of the patch. */
 const MIN_PRINT_ROW_LENGTH = 12;
 /** This close to a stamp, pieces of a security pattern pass for faint writing. */
@@ -27,10 +33,19 @@ export interface Patch {
 }
 
 /** Joins two planes of blocks: the pictures, and the detail that the mask misses. */
-export function findPatchArea(pictureArea: Plane, missedArea: Plane): Plane {
+export function findPatchArea(pictureArea: Plane, missedArea: Plane, blocksPerMm: number): Plane {
   const area = mapPlane(pictureArea, (value, block) => value | missedArea.data[block]);
-  for (const { x, y, width, height, area: blockCount } of findComponents(pictureArea, 1)) {
-    if (blockCount < MIN_RECTANGLE_SHARE * width * height) continue;
+  const isRectangle = ({ width, height, area: blockCount }: Component) =>
+    blockCount >= MIN_RECTANGLE_SHARE * width * height;
+  const isStamp = ({ width, height, area: blockCount }: Component) =>
+    Math.min(width, height) >= STAMP_SIDE_MM.min * blocksPerMm &&
+    Math.max(width, height) <= STAMP_SIDE_MM.max * blocksPerMm &&
+    blockCount >= MIN_STAMP_SHARE * width * height;
+  const boxes = [
+    ...findComponents(pictureArea, 1).filter(isRectangle),
+    ...findComponents(missedArea, 1).filter(isStamp),
+  ];
+  for (const { x, y, width, height } of boxes) {
     for (let row = y; row < y + height; row++) {
       area.data.fill(1, row * area.width + x, row * area.width + x + width);
     }
@@ -45,6 +60,7 @@ export function eraseUnderPatches(
   patchArea: Plane,
   components: Component[],
   glyphs: Glyph[],
+  { pictureArea, paperLevel }: SolidRegions,
 ): void {
   const fringe = dilatePlane(patchArea, Math.round((FRINGE_MM * page.cellsPerMm) / 2));
   const getBlock = (index: number) => locateBlock(page, locateCell(page, index));
@@ -57,8 +73,13 @@ export function eraseUnderPatches(
       )
       .map(({ row }) => row),
   );
+  const isBlackOnStamp = (component: Component) =>
+    pictureArea.data[getBlock(component.runs[0])] === 0 &&
+    measureBrightestChannel(page.source, component) < MAX_BLACK_TONE * paperLevel;
   const print = new Set(
-    glyphs.filter(({ row }) => printRows.has(row)).map((glyph) => glyph.component),
+    glyphs
+      .filter(({ component, row }) => printRows.has(row) || isBlackOnStamp(component))
+      .map((glyph) => glyph.component),
   );
   for (const component of components) {
     if (print.has(component) || !component.runs.some((index) => fringe.data[getBlock(index)]))
@@ -71,6 +92,15 @@ export function eraseUnderPatches(
       if (isFaintLine || isInPatch(index)) coverage.data[index] = 0;
     });
   }
+}
+
+/** The mean, over the component's pixels, of the brightest channel. */
+function measureBrightestChannel({ data }: RgbaImage, component: Component): number {
+  let sum = 0;
+  visitComponent(component, (index) => {
+    sum += Math.max(data[index * 4], data[index * 4 + 1], data[index * 4 + 2]);
+  });
+  return sum / component.area;
 }
 
 /** The bounding boxes, in source pixels, of the regions of `patchArea`. */
