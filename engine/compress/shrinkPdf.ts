@@ -24,6 +24,8 @@ const IMAGES_PROGRESS = 0.1;
 const PAGES_PROGRESS = 0.85;
 /** Pages are not rendered when the estimate of their smallest JPEGs is this many limits or more. */
 const MAX_ESTIMATE_RATIO = 2;
+/** What a file of scans has besides their data, with a colour profile. Rendering would not save it. */
+const SCAN_STRUCTURE_BYTES = { file: 5000, page: 500 };
 
 /** One file, as pdf-lib edits it and as PDFium renders it. */
 export interface OpenPdf {
@@ -104,6 +106,7 @@ export async function shrinkPdf(
   const canRasterize =
     isOver(bytes.length, limit) &&
     !isOver(bytes.length - plan.fixedBytes, limit) &&
+    plan.fixedBytes > SCAN_STRUCTURE_BYTES.file + SCAN_STRUCTURE_BYTES.page * document.pageCount &&
     canRenderAllFonts(pdf);
   const rasterizedBytes = canRasterize
     ? await rasterizePages(document, limit, scaleControl(control, PAGES_PROGRESS, 1))

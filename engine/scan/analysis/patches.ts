@@ -18,6 +18,8 @@ const STAMP_SIDE_MM = { min: 15, max: 60 };
 const MIN_STAMP_SHARE = 0.3;
 /** A glyph with no channel brighter than this part of the paper is black. */
 const MAX_BLACK_TONE = 0.45;
+/** The mean horizontal run of a letter is shorter than this; that of hair or a collar is not. */
+const MAX_PRINT_RUN_MM = 0.9;
 /** A row of glyphs is print over a patch if it is this long, or if it runs out of the patch. */
 const MIN_PRINT_ROW_LENGTH = 12;
 /** This close to a stamp, pieces of a security pattern pass for faint writing. */
@@ -63,6 +65,7 @@ export function eraseUnderPatches(
   { pictureArea, paperLevel }: SolidRegions,
 ): void {
   const fringe = dilatePlane(patchArea, Math.round((FRINGE_MM * page.cellsPerMm) / 2));
+  const pxPerMm = page.cellsPerMm * page.cellPx;
   const getBlock = (index: number) => locateBlock(page, locateCell(page, index));
   const isInPatch = (index: number) => patchArea.data[getBlock(index)] > 0;
   const printRows = new Set(
@@ -75,6 +78,7 @@ export function eraseUnderPatches(
   );
   const isBlackOnStamp = (component: Component) =>
     pictureArea.data[getBlock(component.runs[0])] === 0 &&
+    component.area / (component.runs.length / 2) < MAX_PRINT_RUN_MM * pxPerMm &&
     measureBrightestChannel(page.source, component) < MAX_BLACK_TONE * paperLevel;
   const print = new Set(
     glyphs
@@ -87,7 +91,7 @@ export function eraseUnderPatches(
     const isFaint = nearStrongInk.data[locateCell(page, component.runs[0])] === 0;
     const lengthPx = Math.hypot(component.width, component.height);
     const isFaintLine =
-      isFaint && component.area < lengthPx * MAX_LINE_WIDTH_MM * page.cellsPerMm * page.cellPx;
+      isFaint && component.area < lengthPx * MAX_LINE_WIDTH_MM * pxPerMm;
     visitComponent(component, (index) => {
       if (isFaintLine || isInPatch(index)) coverage.data[index] = 0;
     });
