@@ -180,3 +180,11 @@ describe('budget', () => {
     expect((await compress(input, maxKB)).length).toBeLessThanOrEqual(maxKB * 1000);
   });
 });
+
+test('compressPdf keeps the text layer of a scan that is just over the limit', async () => {
+  const pdf = await createScanPdf([plainScan]);
+  pdf.getPage(0).drawText('Roll number', { x: 30, y: 30, opacity: 0 });
+  const floorBytes = (await compress(pdf, FLOOR_KB)).length;
+  const { pages } = await readPdf(await compress(pdf, (floorBytes - 50) / 1024));
+  expect(pages[0].text).toBe('Roll number');
+});

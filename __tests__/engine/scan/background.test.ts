@@ -1,8 +1,8 @@
-import { estimateBackground } from '@/engine/scan/background';
+import { estimateCellBackground } from '@/engine/scan/background';
 import { createPlane, type Plane } from '@/engine/scan/plane';
 
 const SIZE = { width: 203, height: 101 };
-const MAX_STROKE_PX = 30;
+const MAX_STROKE_CELLS = 30;
 
 function drawPlane(getSample: (x: number) => number): Plane {
   const plane = createPlane(SIZE);
@@ -11,19 +11,19 @@ function drawPlane(getSample: (x: number) => number): Plane {
 
 const getSampleAt = (plane: Plane, x: number) => plane.data[50 * plane.width + x];
 
-test('estimateBackground replaces a stroke with the unevenly lit paper around it', () => {
+test('estimateCellBackground replaces a stroke with the unevenly lit paper around it', () => {
   const plane = drawPlane((x) => (x >= 95 && x < 105 ? 20 : 150 + x / 4));
-  expect(Math.abs(getSampleAt(estimateBackground(plane, MAX_STROKE_PX), 100) - 175)).toBeLessThan(
-    4,
-  );
+  expect(
+    Math.abs(getSampleAt(estimateCellBackground(plane, MAX_STROKE_CELLS), 100) - 175),
+  ).toBeLessThan(4);
 });
 
-test('estimateBackground keeps a shadow wider than maxStrokePx', () => {
+test('estimateCellBackground keeps a shadow wider than maxStrokeCells', () => {
   const plane = drawPlane((x) => (x >= 60 && x < 140 ? 90 : 220));
-  expect(getSampleAt(estimateBackground(plane, MAX_STROKE_PX), 100)).toBe(90);
+  expect(getSampleAt(estimateCellBackground(plane, MAX_STROKE_CELLS), 100)).toBe(90);
 });
 
-test('estimateBackground returns blank paper unchanged up to its edges', () => {
+test('estimateCellBackground returns blank paper unchanged up to its edges', () => {
   const plane = drawPlane(() => 200);
-  expect(estimateBackground(plane, MAX_STROKE_PX)).toEqual(plane);
+  expect(estimateCellBackground(plane, MAX_STROKE_CELLS)).toEqual(plane);
 });

@@ -90,8 +90,7 @@ export function eraseUnderPatches(
       continue;
     const isFaint = nearStrongInk.data[locateCell(page, component.runs[0])] === 0;
     const lengthPx = Math.hypot(component.width, component.height);
-    const isFaintLine =
-      isFaint && component.area < lengthPx * MAX_LINE_WIDTH_MM * pxPerMm;
+    const isFaintLine = isFaint && component.area < lengthPx * MAX_LINE_WIDTH_MM * pxPerMm;
     visitComponent(component, (index) => {
       if (isFaintLine || isInPatch(index)) coverage.data[index] = 0;
     });

@@ -1,5 +1,5 @@
 import { MqEncoder } from './mqEncoder';
-import { ADAPTIVE_PIXEL, SYMBOL_COUNT, type SymbolMap } from './symbols';
+import { ADAPTIVE_PIXEL, PATTERN_COUNT, type PatternMap } from './contextPatterns';
 
 // Segment types, from ITU-T T.88, 7.3.
 const PAGE_INFORMATION = 48;
@@ -13,7 +13,7 @@ const TEMPLATE_1_FLAGS = 1 << 1;
  *
  * The whole bitmap is one generic region. A symbol dictionary could swap similar digits.
  */
-export function encodeJbig2(bitmap: SymbolMap): Uint8Array {
+export function encodeJbig2(bitmap: PatternMap): Uint8Array {
   const size = [...encodeUint32(bitmap.width), ...encodeUint32(bitmap.height)];
   const zeros = (count: number) => new Array<number>(count).fill(0);
   // 7.4.8: the size, then no resolution (8 bytes), default flags (1) and no stripes (2).
@@ -33,31 +33,31 @@ export function encodeJbig2(bitmap: SymbolMap): Uint8Array {
   return stream;
 }
 
-function encodePixels({ width, height, stride, symbols }: SymbolMap): Uint8Array {
-  const encoder = new MqEncoder(SYMBOL_COUNT / 2);
+function encodePixels({ width, height, stride, patterns }: PatternMap): Uint8Array {
+  const encoder = new MqEncoder(PATTERN_COUNT / 2);
   for (let y = 0; y < height; y++) {
     const rowEnd = y * stride + width;
     for (let start = y * stride; start < rowEnd;) {
-      const end = findRunEnd(symbols, start, rowEnd);
-      encoder.encodeRun(symbols[start] >> 1, symbols[start] & 1, end - start);
+      const end = findRunEnd(patterns, start, rowEnd);
+      encoder.encodeRun(patterns[start] >> 1, patterns[start] & 1, end - start);
       start = end;
     }
   }
   return encoder.finish();
 }
 
-/** The index after the run of equal symbols that starts at `start`, at most `end`. */
-function findRunEnd(symbols: Uint16Array, start: number, end: number): number {
-  const symbol = symbols[start];
+/** The index after the run of equal patterns that starts at `start`, at most `end`. */
+function findRunEnd(patterns: Uint16Array, start: number, end: number): number {
+  const pattern = patterns[start];
   let index = start + 1;
-  if (symbol === 0) {
+  if (pattern === 0) {
     while (
       index + 4 <= end &&
-      (symbols[index] | symbols[index + 1] | symbols[index + 2] | symbols[index + 3]) === 0
+      (patterns[index] | patterns[index + 1] | patterns[index + 2] | patterns[index + 3]) === 0
     )
       index += 4;
   }
-  while (index < end && symbols[index] === symbol) index++;
+  while (index < end && patterns[index] === pattern) index++;
   return index;
 }
 

@@ -3,8 +3,8 @@ import type { Size } from '@/domain/geometry';
 import { allocateFloats, allocateIntegers, withScratchBuffers } from '../../bufferPool';
 import { FULL_COVERAGE, INK_COVERAGE } from '../analysis/foreground';
 import { encodeJbig2 } from '../jbig2/encodeJbig2';
-import { optimizeSymbols, type AmbiguousPixels } from '../jbig2/optimizeSymbols';
-import { computeSymbols, createBitmap, type Bitmap } from '../jbig2/symbols';
+import { optimizePatterns, type AmbiguousPixels } from '../jbig2/optimizePatterns';
+import { computePatterns, createBitmap, type Bitmap } from '../jbig2/contextPatterns';
 import { resampleInk, type InkSource, type ResampledInk } from './resampleInk';
 
 /** The part of its prominence that a hairline gains, and that the gap between strokes loses. */
@@ -34,9 +34,9 @@ export function encodeMask(source: InkSource, settings: MaskSettings): Uint8Arra
     const bitmap = createBitmap(settings.size);
     const ink = resampleInk(source, bitmap, settings.sharpening);
     const ambiguous = thresholdInk(ink, bitmap, settings);
-    const symbolMap = computeSymbols(bitmap);
-    optimizeSymbols(symbolMap, ambiguous, settings.passCount);
-    return encodeJbig2(symbolMap);
+    const patternMap = computePatterns(bitmap);
+    optimizePatterns(patternMap, ambiguous, settings.passCount);
+    return encodeJbig2(patternMap);
   });
 }
 

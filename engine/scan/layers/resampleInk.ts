@@ -2,7 +2,7 @@ import { clamp } from '@/domain/geometry';
 
 import { allocateBytes } from '../../bufferPool';
 import { FULL_COVERAGE } from '../analysis/foreground';
-import type { Bitmap } from '../jbig2/symbols';
+import type { Bitmap } from '../jbig2/contextPatterns';
 import type { Plane } from '../plane';
 
 /** The Gaussians of the filter, in pixels of the source or of the target, whichever are larger. */

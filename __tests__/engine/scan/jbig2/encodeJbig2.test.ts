@@ -3,8 +3,8 @@ import { PDFDocument, PDFName } from 'pdf-lib';
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { encodeJbig2 } from '@/engine/scan/jbig2/encodeJbig2';
-import { optimizeSymbols } from '@/engine/scan/jbig2/optimizeSymbols';
-import { type Bitmap, computeSymbols, createBitmap } from '@/engine/scan/jbig2/symbols';
+import { optimizePatterns } from '@/engine/scan/jbig2/optimizePatterns';
+import { type Bitmap, computePatterns, createBitmap } from '@/engine/scan/jbig2/contextPatterns';
 
 import { createNoise } from '../../support/samplePdfs';
 
@@ -66,13 +66,13 @@ test('encodeJbig2 keeps random masks bit for bit', async () => {
     .tuple(side, side, density, fc.integer({ min: 1, max: 9 }), fc.nat(1000))
     .map((parameters) => drawBitmap(...parameters));
   const property = fc.asyncProperty(bitmaps, async (bitmap) => {
-    const decoded = await decodeJbig2(encodeJbig2(computeSymbols(bitmap)), bitmap);
+    const decoded = await decodeJbig2(encodeJbig2(computePatterns(bitmap)), bitmap);
     expect(decoded.join('')).toBe(readBits(bitmap).join(''));
   });
   await fc.assert(property, { seed: 1, numRuns: 80 });
 });
 
-describe('optimizeSymbols', () => {
+describe('optimizePatterns', () => {
   const bitmap = drawBitmap(200, 200, 60, 5, 999);
   const noise = createNoise(bitmap.bits.length);
   const indices = listPixels(bitmap, (x, y) => y * bitmap.stride + x).filter(
@@ -81,21 +81,21 @@ describe('optimizeSymbols', () => {
   for (const index of indices) bitmap.bits[index] ^= 1;
 
   function encodeOptimized(bitsPerFlip: number): Uint8Array {
-    const symbolMap = computeSymbols(bitmap);
+    const patternMap = computePatterns(bitmap);
     const biases = indices.map((index) => (bitmap.bits[index] ? bitsPerFlip : -bitsPerFlip));
-    optimizeSymbols(
-      symbolMap,
+    optimizePatterns(
+      patternMap,
       { indices: Int32Array.from(indices), biases: Float32Array.from(biases) },
       3,
     );
-    return encodeJbig2(symbolMap);
+    return encodeJbig2(patternMap);
   }
 
-  test('optimizeSymbols halves the size of a mask whose noise is ambiguous', () => {
-    expect(encodeOptimized(0).length).toBeLessThan(encodeJbig2(computeSymbols(bitmap)).length / 2);
+  test('optimizePatterns halves the size of a mask whose noise is ambiguous', () => {
+    expect(encodeOptimized(0).length).toBeLessThan(encodeJbig2(computePatterns(bitmap)).length / 2);
   });
 
-  test('optimizeSymbols changes only ambiguous pixels', async () => {
+  test('optimizePatterns changes only ambiguous pixels', async () => {
     const decoded = await decodeJbig2(encodeOptimized(0), bitmap);
     const changed = listPixels(bitmap, (x, y) => y * bitmap.stride + x).filter(
       (index, position) => decoded[position] !== bitmap.bits[index],
@@ -103,7 +103,7 @@ describe('optimizeSymbols', () => {
     expect(indices).toEqual(expect.arrayContaining(changed));
   });
 
-  test('optimizeSymbols keeps pixels whose bias outweighs their bits', () => {
-    expect(encodeOptimized(1000)).toEqual(encodeJbig2(computeSymbols(bitmap)));
+  test('optimizePatterns keeps pixels whose bias outweighs their bits', () => {
+    expect(encodeOptimized(1000)).toEqual(encodeJbig2(computePatterns(bitmap)));
   });
 });
