@@ -3,6 +3,9 @@ export const BYTES_PER_KB = 1024;
 /** Some portals count a KB as 1,000 bytes. */
 const BYTES_PER_DECIMAL_KB = 1000;
 
+/** A portal may require a size strictly above its minimum. */
+const PADDING_MARGIN_BYTES = 256;
+
 export interface SizeLimit {
   maxKB: number;
   minKB?: number;
@@ -41,4 +44,12 @@ export function getTargetRange({ maxKB, minKB = 0 }: SizeLimit): ByteRange {
   const decimalMaxBytes = Math.floor(maxKB * BYTES_PER_DECIMAL_KB);
   const maxBytes = decimalMaxBytes >= minBytes ? decimalMaxBytes : Math.floor(maxKB * BYTES_PER_KB);
   return { minBytes, maxBytes };
+}
+
+/** The bytes to add to a file of `sizeBytes` so that it reaches the minimum of `limit`. */
+export function getPaddingBytes(sizeBytes: number, limit: SizeLimit | undefined): number {
+  if (!limit) return 0;
+  const { minBytes, maxBytes } = getTargetRange(limit);
+  if (sizeBytes >= minBytes) return 0;
+  return Math.min(maxBytes, minBytes + PADDING_MARGIN_BYTES) - sizeBytes;
 }

@@ -1,4 +1,4 @@
-import { BYTES_PER_KB, getTargetRange, type SizeLimit } from './compressGoal';
+import { BYTES_PER_KB, getPaddingBytes, getTargetRange, type SizeLimit } from './compressGoal';
 import { clamp } from './geometry';
 
 /** The search stops at the first fit that uses this part of the limit. */
@@ -90,7 +90,7 @@ export async function searchSize<Setting, Output extends Sized>(
   return {
     setting: settings[best.index],
     output: best.output,
-    paddingBytes: Math.max(0, minBytes - best.output.sizeBytes),
+    paddingBytes: getPaddingBytes(best.output.sizeBytes, search.limit),
   };
 }
 

@@ -1,4 +1,4 @@
-import { getFitStatus, getTargetRange } from '@/domain/compressGoal';
+import { getFitStatus, getPaddingBytes, getTargetRange } from '@/domain/compressGoal';
 
 test.each([
   [51_200, { status: 'fits' }],
@@ -17,4 +17,12 @@ test('getTargetRange counts 1,024 bytes per KB when no size passes both counts',
     minBytes: 101_376,
     maxBytes: 102_400,
   });
+});
+
+test('getPaddingBytes goes past the minimum', () => {
+  expect(8000 + getPaddingBytes(8000, { minKB: 10, maxKB: 20 })).toBe(10_496);
+});
+
+test('getPaddingBytes stops at the maximum of a narrow range', () => {
+  expect(8000 + getPaddingBytes(8000, { minKB: 39, maxKB: 40 })).toBe(40_000);
 });

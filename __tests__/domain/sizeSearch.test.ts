@@ -49,14 +49,14 @@ test('searchSize exceeds top quality to reach a minimum', async () => {
 
 test('searchSize asks for padding when quality 100 is below the minimum', async () => {
   const result = await runSearch({ minKB: 20, maxKB: 50 }, (quality) => quality * 100);
-  expect(result).toMatchObject({ setting: 100, paddingBytes: 20 * 1024 - 10_000 });
+  expect(result).toMatchObject({ setting: 100, paddingBytes: 20 * 1024 + 256 - 10_000 });
 });
 
 test('searchSize asks for padding when adjacent settings skip the range', async () => {
   const result = await runSearch({ minKB: 40, maxKB: 50 }, (quality) =>
     quality > 60 ? 90_000 : 30_000,
   );
-  expect(result).toMatchObject({ setting: 60, paddingBytes: 40 * 1024 - 30_000 });
+  expect(result).toMatchObject({ setting: 60, paddingBytes: 40 * 1024 + 256 - 30_000 });
 });
 
 const increasingSizes = fc

@@ -117,7 +117,7 @@ test('compressSource raises the quality to reach a minimum', async () => {
 test('compressSource pads when quality 100 is below the minimum', async () => {
   const input = await createPhotoJpeg({ width: 64, height: 64 });
   const result = await compressBytes(input, toTarget({ minKB: 100, maxKB: 200 }));
-  expect(result).toMatchObject({ sizeBytes: 100 * 1024, width: 64, notices: ['padded'] });
+  expect(result).toMatchObject({ sizeBytes: 100 * 1024 + 256, width: 64, notices: ['padded'] });
 });
 
 test('compressSource limits the high level to 1.2 MP at quality 50', async () => {

@@ -1,6 +1,8 @@
 import {
   type CompressGoal,
   getFitStatus,
+  getGoalLimit,
+  getPaddingBytes,
   getTargetRange,
   type SizeLimit,
 } from '@/domain/compressGoal';
@@ -65,12 +67,17 @@ export function compressPdf(
     const isInputBetter = inputBytes.length <= bytes.length && inputBytes.length >= minBytes;
     if (canKeepInput && isInputBetter) return keptInput;
 
-    const needsPadding = bytes.length < minBytes;
+    const paddingBytes = getPaddingBytes(bytes.length, getGoalLimit(goal));
+    const needsPadding = paddingBytes > 0;
     const notices: ResultNotice[] = [];
     if (isRasterized) notices.push('pagesRasterized');
     if (needsPadding) notices.push('padded');
     if (isEncrypted) notices.push('passwordRemoved');
     if (isSigned) notices.push('signatureRemoved');
-    return { bytes: needsPadding ? await padPdf(bytes, minBytes) : bytes, pageCount, notices };
+    return {
+      bytes: needsPadding ? await padPdf(bytes, bytes.length + paddingBytes) : bytes,
+      pageCount,
+      notices,
+    };
   });
 }

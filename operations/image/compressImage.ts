@@ -1,4 +1,10 @@
-import { getTargetRange, type CompressGoal, type SizeLimit } from '@/domain/compressGoal';
+import {
+  getGoalLimit,
+  getPaddingBytes,
+  getTargetRange,
+  type CompressGoal,
+  type SizeLimit,
+} from '@/domain/compressGoal';
 import { throwIfAborted } from '@/domain/errors';
 import type { ImageSource, ResultNotice } from '@/domain/files';
 import { stripJpegMetadata } from '@/domain/jpegEdits';
@@ -38,7 +44,7 @@ export async function compressImage(
   const { jpeg: original, dpi = 0 } = await readOriginal(source, context);
   const minBytes = goal.mode === 'target' ? getTargetRange(goal.limit).minBytes : 0;
   const writeOriginal = (jpeg: JpegData) => {
-    const paddingBytes = Math.max(0, minBytes - jpeg.sizeBytes);
+    const paddingBytes = getPaddingBytes(jpeg.sizeBytes, getGoalLimit(goal));
     return writeResult({ ...jpeg, paddingBytes }, ['unchanged'], context);
   };
 
