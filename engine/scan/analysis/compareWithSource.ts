@@ -17,6 +17,9 @@ import { measureTileDetail } from './tiles';
 const LAYER_PIXEL_CELLS = 8;
 /** A tile is missed when its error has this share of the source's detail. */
 const MIN_MISSED_SHARE = 0.5;
+/** Dark print stays legible with a larger error, which a scanner app's sharpening causes. */
+const MIN_MISSED_PRINT_SHARE = 0.8;
+const MIN_PRINT_GRADIENT = 20;
 /** Levels per cell. A weaker error is noise, or print that shows through from the back. */
 const MIN_MISSED_GRADIENT = 5;
 /** On a dirty or grainy page, missed detail must also stand out from the typical error. */
@@ -46,7 +49,7 @@ export function compareWithSource(
   const typicalError = findPercentile(errors, TYPICAL_ERROR_PERCENTILE);
   const minError = Math.max(MIN_MISSED_GRADIENT, TYPICAL_ERROR_MARGIN * typicalError);
   const missed = mapPlane(createPlane(source), (_, tile) =>
-    Number(errors[tile] > Math.max(minError, MIN_MISSED_SHARE * source.gradients[tile])),
+    Number(errors[tile] > Math.max(minError, getMaxKeptError(source.gradients[tile]))),
   );
 
   const getTile = (block: number) =>
@@ -61,6 +64,11 @@ export function compareWithSource(
     missedArea: mapPlane(ignoredBlocks, (_, block) => groups.data[getTile(block)]),
     missedShare: sumSquares(errors) / (sumSquares(source.gradients) || 1),
   };
+}
+
+function getMaxKeptError(sourceGradient: number): number {
+  const isPrint = sourceGradient > MIN_PRINT_GRADIENT;
+  return sourceGradient * (isPrint ? MIN_MISSED_PRINT_SHARE : MIN_MISSED_SHARE);
 }
 
 /** By cell: 128 plus half of the difference in brightness, which then fits a byte. */

@@ -44,6 +44,8 @@ export interface Foreground {
   nearStrongInk: Plane;
   /** By cell: 1 on coarse grain, such as a photocopied tint. */
   grain: Plane;
+  /** By cell: the paper's brightness. */
+  paper: Plane;
 }
 
 /** Measures how much of each pixel is ink, independently of the lighting and the ink's colour. */
@@ -83,7 +85,7 @@ export function extractForeground(page: SampledPage, regions: SolidRegions): For
       cellCoverage.data[index] = coverCell(page, coverage, cellX, cellY, level, scale, isSmoothed);
     }
   }
-  return { coverage, cellCoverage, nearStrongInk, grain };
+  return { coverage, cellCoverage, nearStrongInk, grain, paper };
 }
 
 function estimatePaper({ cellMeans, cellsPerMm }: SampledPage, fillPaper: Plane): Plane {

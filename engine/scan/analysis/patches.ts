@@ -16,10 +16,11 @@ const MIN_RECTANGLE_SHARE = 0.55;
 /** The mask misses only parts of a stamp, so a region of its size and density takes its whole box. */
 const STAMP_SIDE_MM = { min: 15, max: 60 };
 const MIN_STAMP_SHARE = 0.3;
-/** A glyph with no channel brighter than this part of the paper is black. */
+/** Black writing has no channel above the first part of the page's paper, and lies on the second. */
 const MAX_BLACK_TONE = 0.45;
+const MIN_PAPER_TONE = 0.78;
 /** The mean horizontal run of a letter is shorter than this; that of hair or a collar is not. */
-const MAX_PRINT_RUN_MM = 0.9;
+const MAX_WRITING_RUN_MM = 1.3;
 /** A row of glyphs is print over a patch if it is this long, or if it runs out of the patch. */
 const MIN_PRINT_ROW_LENGTH = 12;
 /** This close to a stamp, pieces of a security pattern pass for faint writing. */
@@ -58,7 +59,7 @@ export function findPatchArea(pictureArea: Plane, missedArea: Plane, blocksPerMm
 /** Erases the ink in `patchArea`, apart from print, and the faint lines around it. */
 export function eraseUnderPatches(
   page: SampledPage,
-  { coverage, nearStrongInk }: Foreground,
+  { coverage, nearStrongInk, paper }: Foreground,
   patchArea: Plane,
   components: Component[],
   glyphs: Glyph[],
@@ -76,18 +77,17 @@ export function eraseUnderPatches(
       )
       .map(({ row }) => row),
   );
-  const isBlackOnStamp = (component: Component) =>
-    pictureArea.data[getBlock(component.runs[0])] === 0 &&
-    component.area / (component.runs.length / 2) < MAX_PRINT_RUN_MM * pxPerMm &&
-    measureBrightestChannel(page.source, component) < MAX_BLACK_TONE * paperLevel;
   const print = new Set(
-    glyphs
-      .filter(({ component, row }) => printRows.has(row) || isBlackOnStamp(component))
-      .map((glyph) => glyph.component),
+    glyphs.filter(({ row }) => printRows.has(row)).map((glyph) => glyph.component),
   );
+  const isBlackWriting = (component: Component) =>
+    pictureArea.data[getBlock(component.runs[0])] === 0 &&
+    paper.data[locateCell(page, component.runs[0])] > MIN_PAPER_TONE * paperLevel &&
+    component.area / (component.runs.length / 2) < MAX_WRITING_RUN_MM * pxPerMm &&
+    measureBrightestChannel(page.source, component) < MAX_BLACK_TONE * paperLevel;
   for (const component of components) {
-    if (print.has(component) || !component.runs.some((index) => fringe.data[getBlock(index)]))
-      continue;
+    const isNearPatch = component.runs.some((index) => fringe.data[getBlock(index)]);
+    if (!isNearPatch || print.has(component) || isBlackWriting(component)) continue;
     const isFaint = nearStrongInk.data[locateCell(page, component.runs[0])] === 0;
     const lengthPx = Math.hypot(component.width, component.height);
     const isFaintLine = isFaint && component.area < lengthPx * MAX_LINE_WIDTH_MM * pxPerMm;
