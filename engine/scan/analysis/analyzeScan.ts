@@ -76,7 +76,7 @@ function separateLayers(image: RgbaImage, dpi: number): ScanAnalysis | null {
 
   const glyphs = findGlyphs(components, page.cellsPerMm * page.cellPx);
   if (rects.length > 0) {
-    eraseUnderPatches(page, foreground, patchArea, components, glyphs, regions);
+    eraseUnderPatches(page, foreground, patchArea, components, glyphs, regions.paperLevel);
     colours = separateColours(page, foreground, components, regions.fillPaper);
   }
   const patches = rects.map((rect) => cutPatch(rect, page, foreground, colours));

@@ -30,6 +30,10 @@ const MIN_GROUP_TILE_COUNT = 5;
 /** Closes the inside of a stamp's ring. */
 const GROUP_GAP_RADIUS_TILES = 3;
 
+/** A doubtful tile joins a group of missed tiles, but cannot form one. */
+const DOUBTFUL = 1;
+const MISSED = 2;
+
 export interface Comparison {
   /** By block of 2 × 2 cells: 1 where the mask and smooth colours lose detail, as in a stamp. */
   missedArea: Plane;
@@ -48,9 +52,13 @@ export function compareWithSource(
   const errors = error.gradients.map((gradient) => 2 * gradient);
   const typicalError = findPercentile(errors, TYPICAL_ERROR_PERCENTILE);
   const minError = Math.max(MIN_MISSED_GRADIENT, TYPICAL_ERROR_MARGIN * typicalError);
-  const missed = mapPlane(createPlane(source), (_, tile) =>
-    Number(errors[tile] > Math.max(minError, getMaxKeptError(source.gradients[tile]))),
-  );
+  const missed = mapPlane(createPlane(source), (_, tile) => {
+    const gradient = source.gradients[tile];
+    if (errors[tile] <= Math.max(minError, MIN_MISSED_SHARE * gradient)) return 0;
+    const mayBePrint =
+      gradient > MIN_PRINT_GRADIENT && errors[tile] < MIN_MISSED_PRINT_SHARE * gradient;
+    return mayBePrint ? DOUBTFUL : MISSED;
+  });
 
   const getTile = (block: number) =>
     Math.floor((2 * Math.floor(block / ignoredBlocks.width)) / source.tileCells) * source.width +
@@ -64,11 +72,6 @@ export function compareWithSource(
     missedArea: mapPlane(ignoredBlocks, (_, block) => groups.data[getTile(block)]),
     missedShare: sumSquares(errors) / (sumSquares(source.gradients) || 1),
   };
-}
-
-function getMaxKeptError(sourceGradient: number): number {
-  const isPrint = sourceGradient > MIN_PRINT_GRADIENT;
-  return sourceGradient * (isPrint ? MIN_MISSED_PRINT_SHARE : MIN_MISSED_SHARE);
 }
 
 /** By cell: 128 plus half of the difference in brightness, which then fits a byte. */
@@ -91,9 +94,11 @@ function computeHalfError({ cellMeans, cellPx }: SampledPage, colours: Separated
 function keepGroups(missed: Plane): Plane {
   const groups = createPlane(missed);
   for (const group of findComponents(missed, 1)) {
-    const { x, y, width, height, area } = group;
+    const { x, y, width, height } = group;
+    let missedCount = 0;
+    visitComponent(group, (tile) => (missedCount += Number(missed.data[tile] === MISSED)));
     const isInside = x > 0 && y > 0 && x + width < missed.width && y + height < missed.height;
-    if (isInside && area >= MIN_GROUP_TILE_COUNT) {
+    if (isInside && missedCount >= MIN_GROUP_TILE_COUNT) {
       visitComponent(group, (tile) => (groups.data[tile] = 1));
     }
   }

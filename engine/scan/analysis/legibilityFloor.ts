@@ -7,7 +7,7 @@ import type { SampledPage } from './samplePage';
 /** With fewer mask pixels across a lower-case letter, digits begin to read differently. */
 const MIN_GLYPH_HEIGHT_PX = 8;
 /** Small print sets the floor once it has this share of the text. */
-const SMALL_PRINT_SHARE = 0.1;
+const SMALL_PRINT_SHARE = 0.07;
 const MAX_ROW_WEIGHT = 8;
 const MIN_FLOOR_DPI = 100;
 const MAX_FLOOR_DPI = 240;

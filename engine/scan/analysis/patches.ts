@@ -2,14 +2,13 @@ import type { Rect } from '@/domain/geometry';
 
 import { createRgbaImage, type RgbaImage } from '../../rgbaImage';
 import type { WeightedImage } from '../layers/inpaint';
-import { dilatePlane } from '../morphology';
+import { dilatePlane, erodePlane } from '../morphology';
 import { mapPlane, type Plane } from '../plane';
 import { EDGE_COVERAGE, type SeparatedColours } from './colours';
 import { findComponents, visitComponent, type Component } from './components';
 import type { Foreground } from './foreground';
 import type { Glyph } from './glyphs';
 import { locateBlock, locateCell, type SampledPage } from './samplePage';
-import type { SolidRegions } from './solidRegions';
 
 /** A picture that covers this share of its bounding box is a rectangle with light parts. */
 const MIN_RECTANGLE_SHARE = 0.55;
@@ -27,6 +26,9 @@ const MIN_PRINT_ROW_LENGTH = 12;
 const FRINGE_MM = 5;
 const MAX_LINE_WIDTH_MM = 0.3;
 
+/** In a patch area: a picture or a stamp. Other missed detail is 1. */
+const PICTURE_BLOCK = 2;
+
 /** A part of the page that stays a JPEG, such as a portrait or a stamp. */
 export interface Patch {
   /** In source pixels. */
@@ -37,7 +39,9 @@ export interface Patch {
 
 /** Joins two planes of blocks: the pictures, and the detail that the mask misses. */
 export function findPatchArea(pictureArea: Plane, missedArea: Plane, blocksPerMm: number): Plane {
-  const area = mapPlane(pictureArea, (value, block) => value | missedArea.data[block]);
+  const area = mapPlane(pictureArea, (value, block) =>
+    value ? PICTURE_BLOCK : missedArea.data[block],
+  );
   const isRectangle = ({ width, height, area: blockCount }: Component) =>
     blockCount >= MIN_RECTANGLE_SHARE * width * height;
   const isStamp = ({ width, height, area: blockCount }: Component) =>
@@ -50,7 +54,7 @@ export function findPatchArea(pictureArea: Plane, missedArea: Plane, blocksPerMm
   ];
   for (const { x, y, width, height } of boxes) {
     for (let row = y; row < y + height; row++) {
-      area.data.fill(1, row * area.width + x, row * area.width + x + width);
+      area.data.fill(PICTURE_BLOCK, row * area.width + x, row * area.width + x + width);
     }
   }
   return dilatePlane(area, 1);
@@ -63,9 +67,10 @@ export function eraseUnderPatches(
   patchArea: Plane,
   components: Component[],
   glyphs: Glyph[],
-  { pictureArea, paperLevel }: SolidRegions,
+  paperLevel: number,
 ): void {
   const fringe = dilatePlane(patchArea, Math.round((FRINGE_MM * page.cellsPerMm) / 2));
+  const innerArea = erodePlane(patchArea, 1);
   const pxPerMm = page.cellsPerMm * page.cellPx;
   const getBlock = (index: number) => locateBlock(page, locateCell(page, index));
   const isInPatch = (index: number) => patchArea.data[getBlock(index)] > 0;
@@ -81,7 +86,7 @@ export function eraseUnderPatches(
     glyphs.filter(({ row }) => printRows.has(row)).map((glyph) => glyph.component),
   );
   const isBlackWriting = (component: Component) =>
-    pictureArea.data[getBlock(component.runs[0])] === 0 &&
+    !component.runs.some((index) => patchArea.data[getBlock(index)] === PICTURE_BLOCK) &&
     paper.data[locateCell(page, component.runs[0])] > MIN_PAPER_TONE * paperLevel &&
     component.area / (component.runs.length / 2) < MAX_WRITING_RUN_MM * pxPerMm &&
     measureBrightestChannel(page.source, component) < MAX_BLACK_TONE * paperLevel;
@@ -91,8 +96,10 @@ export function eraseUnderPatches(
     const isFaint = nearStrongInk.data[locateCell(page, component.runs[0])] === 0;
     const lengthPx = Math.hypot(component.width, component.height);
     const isFaintLine = isFaint && component.area < lengthPx * MAX_LINE_WIDTH_MM * pxPerMm;
+    // A band overlaps the patch's border, so that no paper shows between the two.
+    const erased = lengthPx > STAMP_SIDE_MM.max * pxPerMm ? innerArea : patchArea;
     visitComponent(component, (index) => {
-      if (isFaintLine || isInPatch(index)) coverage.data[index] = 0;
+      if (isFaintLine || erased.data[getBlock(index)]) coverage.data[index] = 0;
     });
   }
 }

@@ -18,7 +18,6 @@ const PAPER_PERCENTILE = 0.9;
 
 // A tone is a brightness as a fraction of the surrounding paper.
 const MAX_SOLID_TONE = 0.8;
-const MAX_TEXT_LINE_TONE = 0.88;
 const MAX_BAND_TONE = 0.6;
 const MAX_SURROUNDINGS_TONE = 0.6;
 /** The change across two blocks at the edge of a sheet. */
@@ -81,6 +80,7 @@ export function findSolidRegions(page: SampledPage): SolidRegions {
     const interior = erodePlane(solid, 2);
     candidates = createPlane(paper);
     for (const region of findComponents(solid, 1)) {
+      if (region.area < (MAX_STROKE_MM * blocksPerMm) ** 2) continue;
       const kind = classifyRegion(region, grid, interior);
       const tone = findTone(region, upper, paper);
       visitComponent(region, (index) => {
@@ -105,17 +105,16 @@ export function findSolidRegions(page: SampledPage): SolidRegions {
   };
 }
 
-function findSolidBlocks(
-  { blocksPerMm, means, upper, paper }: BlockGrid,
-  candidates: Plane,
-): Plane {
-  const cores = mapPlane(candidates, (isCandidate, index) =>
-    Number(isCandidate && upper.data[index] < MAX_SOLID_TONE * paper.data[index]),
-  );
-  // A line of light text splits a band in two. Unlike a gap of paper, it is dark on average.
-  return mapPlane(closePlane(cores, Math.round(INK_GAP_RADIUS_MM * blocksPerMm)), (isNear, index) =>
-    Number(isNear && means.data[index] < MAX_TEXT_LINE_TONE * paper.data[index]),
-  );
+function findSolidBlocks({ minima, upper, lower, paper }: BlockGrid, candidates: Plane): Plane {
+  const darkestNearby = erodePlane(minima, 2);
+  return mapPlane(candidates, (isCandidate, index) => {
+    const maxLevel = MAX_SOLID_TONE * paper.data[index];
+    // Light text makes `upper` bright. Unlike dark text, it has nothing darker than `lower` near it.
+    const isUnderLightText =
+      lower.data[index] < maxLevel &&
+      lower.data[index] - darkestNearby.data[index] < FLAT_TOLERANCE * paper.data[index];
+    return Number(isCandidate && (upper.data[index] < maxLevel || isUnderLightText));
+  });
 }
 
 function createBlockGrid(page: SampledPage): BlockGrid {
