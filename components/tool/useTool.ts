@@ -23,6 +23,8 @@ interface ToolOptions {
   onSeveralFiles?(files: PickedFile[], picker?: Picker): void;
   /** For a tool that keeps its own inputs: receives what would have gone to `sources`. */
   onSources?(sources: Source[]): void;
+  /** With `onSources`: how many files the tool holds, which count toward the job's limit. */
+  heldFileCount?: number;
 }
 
 /** The state that every tool shares: its job directory, its sources, their import, and its job. */
@@ -30,6 +32,7 @@ export function useTool<Result>({
   picksOnOpen = true,
   onSeveralFiles,
   onSources,
+  heldFileCount = 0,
 }: ToolOptions = {}) {
   const services = useServices();
   const route = useToolRoute();
@@ -78,7 +81,7 @@ export function useTool<Result>({
   async function acceptFiles(files: PickedFile[], picker?: Picker) {
     if (onSeveralFiles && files.length > 1) return onSeveralFiles(files, picker);
     const appends = multiple && !onSeveralFiles;
-    const imported = await importPicked(files, appends ? sources.length : 0);
+    const imported = await importPicked(files, appends ? sources.length + heldFileCount : 0);
     if (imported.length === 0) return;
     if (files === route.files) setRouteSources(imported);
     if (onSources) return onSources(imported);

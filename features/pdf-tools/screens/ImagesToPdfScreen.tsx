@@ -18,6 +18,7 @@ export function ImagesToPdfScreen() {
   const { t } = useTranslation();
   const list = usePageList();
   const tool = usePdfTool({
+    heldFileCount: list.pages.length,
     onSources: (images) =>
       list.setPages((current) => [
         ...current,
