@@ -23,9 +23,10 @@ const MIN_JPEG_BYTES_PER_A4 = 90_000;
 const SHARP_JPEG_FLOOR_RATIO = 8;
 /** From this many it is readable, and better if the best layers leave part of the budget unused. */
 const READABLE_JPEG_FLOOR_RATIO = 3;
+const FINE_PRINT_JPEG_FACTOR = 1.7;
 const MIN_BUDGET_USE = 0.87;
-/** Four A4 pages. A batch's analyses are in memory together, at about 1.5 bytes a pixel. */
-const MAX_BATCH_PIXEL_COUNT = 36_000_000;
+/** Three A4 pages. A batch's analyses are in memory together, at about 1.5 bytes a pixel. */
+const MAX_BATCH_PIXEL_COUNT = 27_000_000;
 /** Neighbouring details are closer in size than the width of the search's target range. */
 const DETAILS = Array.from({ length: 61 }, (_, index) => index / 60);
 /** The part of a batch's time that decoding and analysis take. */
@@ -70,22 +71,24 @@ export async function searchScanPlan(
     }
     const share = sumBy(batch, getA4Area) / sumBy(rasters.slice(results.length), getA4Area);
     const budgetBytes = remainingBytes * share;
-    const floorRatio = budgetBytes / sumBy(scalables, (scalable) => scalable.estimateBytes(0));
+    const estimateBytes = (detail: number) =>
+      sumBy(scalables, (item) => item.estimateBytes(detail));
+    const floorRatio = budgetBytes / estimateBytes(0);
     // The first batch decides for the file, so that no work is done twice on a long one.
     const isFirst = results.length === 0;
-    const allowsJpeg = isFirst && bytesPerA4 >= MIN_JPEG_BYTES_PER_A4;
-    const isJpegBetter =
+    const hasFinePrint = scalables.some(({ isFinePrint }) => isFinePrint);
+    const readableRatio = READABLE_JPEG_FLOOR_RATIO * (hasFinePrint ? FINE_PRINT_JPEG_FACTOR : 1);
+    const allowsJpeg = bytesPerA4 >= MIN_JPEG_BYTES_PER_A4 && floorRatio >= readableRatio;
+    const isJpegBetterThan = (layerBytes: number) =>
       !scalables.some(({ isScan }) => isScan) ||
       bitsPerPixel >= AMPLE_BITS_PER_PIXEL ||
-      (allowsJpeg && floorRatio >= SHARP_JPEG_FLOOR_RATIO);
-    if (isFirst && isJpegBetter) return planJpegSearch(scalables);
+      (allowsJpeg &&
+        (floorRatio >= SHARP_JPEG_FLOOR_RATIO || layerBytes < MIN_BUDGET_USE * budgetBytes));
+    if (isFirst && isJpegBetterThan(estimateBytes(1))) return planJpegSearch(scalables);
 
     const chosen = await encodeBatch(scalables, budgetBytes, control);
     scalables.forEach((scalable) => scalable.release?.());
-    const isBudgetUnused = sumSizes(chosen) < MIN_BUDGET_USE * budgetBytes;
-    if (allowsJpeg && isBudgetUnused && floorRatio >= READABLE_JPEG_FLOOR_RATIO) {
-      return planJpegSearch(scalables);
-    }
+    if (isFirst && isJpegBetterThan(sumSizes(chosen))) return planJpegSearch(scalables);
     results.push(...chosen);
     remainingBytes -= sumSizes(chosen);
   }

@@ -20,8 +20,8 @@ const EXACT_MASK_DETAIL = 0.8;
 const EXACT_MASK = { dpi: 300, sharpening: 0.6, tolerance: 0.2, bitsPerCoverage: 15, passCount: 1 };
 
 /** Typical bits for each mm² of edge cells and each DPI, and the same for the exact mask. */
-const BITS_PER_EDGE_MM2_DPI: Range = [0.107, 0.117];
-const EXACT_BITS_PER_EDGE_MM2_DPI = 0.135;
+const BITS_PER_EDGE_MM2_DPI: Range = [0.11, 0.135];
+const EXACT_BITS_PER_EDGE_MM2_DPI = 0.175;
 const MASK_HEADER_BYTES = 64;
 
 /** Within about 30%. */
