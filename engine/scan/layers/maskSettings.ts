@@ -15,9 +15,9 @@ const BITS_PER_COVERAGE: Range = [3, 7];
 const PASS_COUNT = 3;
 const STROKE_REACH_MM = 0.35;
 
-/** With bytes to spare, the mask follows the source's edges almost exactly. */
+/** With bytes to spare, the mask follows the source's edges exactly. */
 const EXACT_MASK_DETAIL = 0.8;
-const EXACT_MASK = { dpi: 300, sharpening: 0.6, tolerance: 0.2, bitsPerCoverage: 15, passCount: 1 };
+const EXACT_MASK = { dpi: 300, sharpening: 0.6, tolerance: 0, bitsPerCoverage: 0, passCount: 0 };
 
 /** Typical bits for each mm² of edge cells and each DPI, and the same for the exact mask. */
 const BITS_PER_EDGE_MM2_DPI: Range = [0.11, 0.135];
