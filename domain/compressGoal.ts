@@ -34,6 +34,11 @@ export function isOverLimit(sizeBytes: number, limit: SizeLimit | undefined): bo
   return limit !== undefined && getFitStatus(sizeBytes, limit.maxKB).status === 'over';
 }
 
+/** Whether `sizeBytes` meets both ends of `limit`, at 1,024 bytes per KB. */
+export function isWithinLimit(sizeBytes: number, limit: SizeLimit): boolean {
+  return !isOverLimit(sizeBytes, limit) && sizeBytes >= getTargetRange(limit).minBytes;
+}
+
 export function getGoalLimit(goal: CompressGoal): SizeLimit | undefined {
   return goal.mode === 'target' ? goal.limit : undefined;
 }

@@ -1,15 +1,11 @@
-import { BYTES_PER_KB, getFitStatus, type CompressGoal } from './compressGoal';
+import { isWithinLimit, type CompressGoal } from './compressGoal';
 import { buildFileName, splitFileName } from './fileNames';
 import { PDF_MIME, type PdfSource, type ResultFile, type Source } from './files';
 
 /** Whether `source` is a digitally signed PDF that already meets `goal`, and so needs no rewrite. */
 export function isSignedAndFitting(source: Source, goal: CompressGoal): source is PdfSource {
   if (source.kind !== 'pdf' || !source.isSigned || goal.mode !== 'target') return false;
-  const { maxKB, minKB = 0 } = goal.limit;
-  return (
-    getFitStatus(source.sizeBytes, maxKB).status === 'fits' &&
-    source.sizeBytes >= minKB * BYTES_PER_KB
-  );
+  return isWithinLimit(source.sizeBytes, goal.limit);
 }
 
 /** The signed source itself as a result, byte for byte. */

@@ -1,10 +1,9 @@
 import {
   type CompressGoal,
-  getFitStatus,
   getGoalLimit,
   getPaddingBytes,
   getTargetRange,
-  type SizeLimit,
+  isWithinLimit,
 } from '@/domain/compressGoal';
 import type { ResultNotice } from '@/domain/files';
 import { isInTargetRange } from '@/domain/sizeSearch';
@@ -29,14 +28,9 @@ export interface CompressedPdf {
   notices: ResultNotice[];
 }
 
-/** Without the margin for a 1,000-byte KB, which is worth less than a signature. */
-function isWithinLimit(sizeBytes: number, limit: SizeLimit): boolean {
-  const fits = getFitStatus(sizeBytes, limit.maxKB).status === 'fits';
-  return fits && sizeBytes >= getTargetRange(limit).minBytes;
-}
-
 function meetsGoal(sizeBytes: number, goal: CompressGoal, isSigned: boolean): boolean {
   if (goal.mode === 'level') return false;
+  // The margin for a 1,000-byte KB is worth less than a signature.
   return isSigned ? isWithinLimit(sizeBytes, goal.limit) : isInTargetRange(sizeBytes, goal.limit);
 }
 
