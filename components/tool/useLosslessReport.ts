@@ -9,7 +9,6 @@ import { losslessRouteKeys } from '@/stores/losslessRoutes';
 const TOOLS_THAT_KEEP_EVERY_PAGE: ToolId[] = [
   'compress',
   'merge',
-  'imagesToPdf',
   'pageNumbers',
   'sign',
   'watermark',
